@@ -1,0 +1,18 @@
+import { userInfo } from 'node:os';
+
+/** The address of one database on DATABASE_URL's server, or else on the local PostgreSQL. */
+export function postgresUrl(databaseName: string): string {
+  const url = new URL(process.env.DATABASE_URL || localServerUrl());
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+function localServerUrl(): string {
+  const { PGHOST, PGPORT, PGUSER, PGPASSWORD } = process.env;
+  // pg's own default is $USER, which containers leave unset.
+  const user = encodeURIComponent(PGUSER || userInfo().username);
+  const password = encodeURIComponent(PGPASSWORD ?? '');
+  // PGHOST may be a socket directory, which pg accepts percent-encoded.
+  const host = encodeURIComponent(PGHOST || 'localhost');
+  return `postgres://${user}:${password}@${host}:${PGPORT || 5432}`;
+}
