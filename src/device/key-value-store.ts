@@ -1,0 +1,6 @@
+/** Text that stays on the phone between launches. */
+export interface KeyValueStore {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+  removeItem(key: string): void;
+}

@@ -1,0 +1,39 @@
+import { getSupportedVersion, logIn, logOut } from '@/api/auth';
+import { hasCode } from '@/api/request-error';
+import { credentialsOf } from '@/stores/session-store';
+import type { LoginRequest } from '@contract/accounts';
+
+import type { Core } from './core';
+import { every } from './while-signed-in';
+
+export function createAccount({ stores: { session } }: Core) {
+  return {
+    /** Starts a shift. For the user already signed in it is a renewal, and everything is kept. */
+    async signIn(address: string, request: LoginRequest) {
+      await getSupportedVersion(address);
+      session.setState({ address });
+      const { token, user, expiresAt } = await logIn(address, request);
+      session.getState().begin(token, { user, username: request.username, expiresAt });
+    },
+
+    /** Ends the sign-in on this phone at once. Resolves to whether the server knows of it. */
+    async signOut() {
+      const credentials = credentialsOf(session.getState());
+      session.getState().end('signOut');
+      try {
+        if (credentials) await logOut(credentials);
+        return true;
+      } catch (error) {
+        return hasCode(error, 'unauthorized');
+      }
+    },
+  };
+}
+
+/** The server ends a shift. A phone that cannot hear it ends its own, by the server's time. */
+export const endShiftWhenOutOfReach = ({ stores: { session, link, clock } }: Core) =>
+  every(1000, () => {
+    const { shift, end } = session.getState();
+    const isOver = shift !== null && Date.parse(shift.expiresAt) <= clock.getState().now();
+    if (isOver && link.getState().status === 'lost') end('server');
+  });

@@ -1,0 +1,46 @@
+import { RequestError } from '@/api/request-error';
+import type {
+  AssistRequest,
+  DeferRequest,
+  NoteContent,
+  NoteRequest,
+} from '@contract/alarm-actions';
+
+import type { Core } from './core';
+
+export function createAlarmActions({ api, stores, refresh }: Core) {
+  const { hear } = stores.alarms.getState();
+
+  /** A stale action is unsafe, so one is sent now or not at all. */
+  async function sendNow<Reply>(send: () => Promise<Reply>) {
+    if (stores.link.getState().status !== 'current') throw new RequestError('offline');
+    try {
+      return await send();
+    } catch (error) {
+      // It may have happened all the same, or the alarm may have moved on.
+      void refresh();
+      throw error;
+    }
+  }
+
+  return {
+    accept: (id: string) => sendNow(() => api.alarms.accept(id)).then(hear),
+    handBack: (id: string) => sendNow(() => api.alarms.handBack(id)).then(hear),
+    cancel: (id: string) => sendNow(() => api.alarms.cancel(id)).then(hear),
+    defer: (id: string, request: DeferRequest) =>
+      sendNow(() => api.alarms.defer(id, request)).then(hear),
+    addNote: (id: string, note: NoteRequest) => sendNow(() => api.alarms.addNote(id, note)),
+
+    async complete(id: string, note: NoteContent) {
+      const alarm = await sendNow(() => api.alarms.complete(id, note));
+      hear(alarm);
+      return alarm;
+    },
+
+    async assist(request: AssistRequest) {
+      const reply = await sendNow(() => api.alarms.assist(request));
+      hear(reply.alarm);
+      return reply;
+    },
+  };
+}

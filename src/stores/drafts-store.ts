@@ -1,0 +1,21 @@
+import type { KeyValueStore } from '@/device/key-value-store';
+
+import { createSavedStore } from './saved-on-phone';
+
+export type DraftKey = 'assist' | `${'note' | 'defer' | 'message'}:${string}`;
+
+/** The fields of a form that was begun and not yet sent. */
+type Draft = Record<string, unknown>;
+
+export interface DraftsState {
+  drafts: Partial<Record<DraftKey, Draft>>;
+  keep(key: DraftKey, draft: Draft): void;
+  discard(key: DraftKey): void;
+}
+
+export const createDraftsStore = (storage: KeyValueStore) =>
+  createSavedStore<DraftsState>({ storage, name: 'drafts', fields: ['drafts'] }, (set, get) => ({
+    drafts: {},
+    keep: (key, draft) => set({ drafts: { ...get().drafts, [key]: draft } }),
+    discard: (key) => set({ drafts: { ...get().drafts, [key]: undefined } }),
+  }));

@@ -1,0 +1,64 @@
+import type { Credentials } from '@/api/client';
+import type { Device } from '@/device/device';
+import type { User } from '@contract/accounts';
+
+import { createSavedStore } from './saved-on-phone';
+
+const TOKEN_KEY = 'token';
+
+export interface Shift {
+  user: User;
+  username: string;
+  expiresAt: string;
+}
+
+/** `signOut` is this phone's own. `server` is an expiry, or a sign-out made elsewhere. */
+export type EndedBy = 'signOut' | 'server';
+
+export interface SessionState {
+  /** Outlives a sign-out, so that it is typed only once. */
+  address: string | null;
+  token: string | null;
+  shift: Shift | null;
+  endedBy: EndedBy | null;
+  begin(token: string, shift: Shift): void;
+  updateUser(user: User): void;
+  end(endedBy: EndedBy): void;
+  /** The server has turned a token down. One that a renewal has replaced no longer matters. */
+  refuse(token: string): void;
+}
+
+export const createSessionStore = ({ secrets, storage }: Device) =>
+  createSavedStore<SessionState>(
+    { storage, name: 'session', fields: ['address', 'shift'] },
+    (set, get) => ({
+      address: null,
+      token: secrets.getItem(TOKEN_KEY),
+      shift: null,
+      endedBy: null,
+
+      begin(token, shift) {
+        secrets.setItem(TOKEN_KEY, token);
+        set({ token, shift, endedBy: null });
+      },
+
+      updateUser(user) {
+        const { shift } = get();
+        if (shift && shift.user !== user) set({ shift: { ...shift, user } });
+      },
+
+      end(endedBy) {
+        secrets.removeItem(TOKEN_KEY);
+        set({ token: null, shift: null, endedBy });
+      },
+
+      refuse(token) {
+        if (token === get().token) get().end('server');
+      },
+    }),
+  );
+
+export const credentialsOf = ({ address, token, shift }: SessionState): Credentials | null =>
+  address && token && shift ? { address, token, userId: shift.user.id } : null;
+
+export const isSignedIn = (session: SessionState) => credentialsOf(session) !== null;
