@@ -1,0 +1,103 @@
+import { sql } from 'kysely';
+
+import { callsFor, isFinished } from '@contract/alarm-rules';
+import type { AssistReply } from '@contract/alarms';
+import type { RaiseReply, Warning } from '@contract/call-system';
+
+import type { Moment } from './life/move';
+import {
+  type Assist,
+  type Call,
+  configuredType,
+  newAssistAlarm,
+  newCallAlarm,
+} from './life/new-alarm';
+import { findAlarm } from './reading';
+import { type StoredAlarm, toAlarm } from './stored-alarm';
+import type { Context } from '../context';
+import { rowsOf, textArray } from '../db/sql';
+import type { Database } from '../db/tables';
+import { Refusal } from '../errors';
+import type { Facility } from '../facility/facility';
+import { announcing } from '../realtime/announcements';
+
+/** Stores and announces the alarm, unless its id is known or the facility has changed. */
+async function insertAlarm(db: Database, alarm: StoredAlarm, facility: Facility) {
+  const { rows } = await sql<{ revision: string; isNew: boolean }>`
+    with held as (select hold_facility() as revision),
+      inserted as (
+        insert into alarms
+        select alarm.* from ${rowsOf('alarms', [alarm])} as alarm, held
+        where held.revision = ${facility.revision}
+        on conflict (id) do nothing
+        returning ${announcing([{ kind: 'alarm', alarm: toAlarm(alarm), push: 'raised' }])}
+      )
+    select revision, exists (select from inserted) as is_new from held
+  `.execute(db);
+  return { isNew: rows[0]?.isNew, isFacilityStale: rows[0]?.revision !== facility.revision };
+}
+
+/**
+ * Returns the new alarm, or the earlier one of the same id. Nearly always the facility is as it
+ * was last time, and the alarm is on its way to the phones after one trip to the database.
+ */
+async function raise({ db, now, facilityCache }: Context, make: (moment: Moment) => StoredAlarm) {
+  let facility = await facilityCache.lastKnown(db);
+  for (;;) {
+    const alarm = make({ now: now(), facility });
+    const { isNew, isFacilityStale } = await insertAlarm(db, alarm, facility);
+    if (!isFacilityStale) return { alarm: isNew ? alarm : await findAlarm(db, alarm.id), facility };
+    facility = await facilityCache.current(db);
+  }
+}
+
+async function countAlerted(db: Database, alarm: StoredAlarm) {
+  const nearby = await db
+    .selectFrom('users')
+    .select(['id', 'role', 'zoneIds', 'presence'])
+    .where('zoneIds', '&&', textArray(alarm.audienceZoneIds))
+    .where('reachable', '=', true)
+    .execute();
+  return nearby.filter((user) => callsFor(alarm, user)).length;
+}
+
+const idTaken = () => new Refusal('invalid', 'id already belongs to an alarm from someone else');
+
+function warningsAbout(alarm: StoredAlarm, facility: Facility) {
+  const warnings: Warning[] = [];
+  if (!facility.zoneIds.includes(alarm.zoneId ?? '')) {
+    const message = `zoneId "${alarm.zoneId ?? ''}" is not a zone, so the alarm went to every zone`;
+    warnings.push({ code: 'unknown_zone', message });
+  }
+  if (!configuredType(facility, alarm.typeId)) {
+    const message = `typeId "${alarm.typeId}" is not an alarm type, so it shows under that id`;
+    warnings.push({ code: 'unknown_type', message });
+  }
+  if (alarm.imageId && !alarm.imageVersion) {
+    const message = `imageId "${alarm.imageId}" has no picture, so the alarm shows its icon`;
+    warnings.push({ code: 'unknown_image', message });
+  }
+  return warnings;
+}
+
+export async function raiseCall(context: Context, call: Call): Promise<RaiseReply> {
+  const { alarm, facility } = await raise(context, (moment) => newCallAlarm(call, moment));
+  if (alarm.raisedBy !== null) throw idTaken();
+  const isOver = alarm.clearedAt !== null || isFinished(alarm);
+  if (isOver && call.raisedAt !== alarm.raisedAt) {
+    throw new Refusal('wrong_state', 'id belongs to a call that is over. Give each call a new id.');
+  }
+
+  const alertedCount = await countAlerted(context.db, alarm);
+  const warnings = warningsAbout(alarm, facility);
+  if (alertedCount === 0) {
+    warnings.push({ code: 'nobody_alerted', message: 'The alarm is ringing on no phone' });
+  }
+  return { alarm: toAlarm(alarm), alertedCount, warnings };
+}
+
+export async function raiseAssist(context: Context, assist: Assist): Promise<AssistReply> {
+  const { alarm } = await raise(context, (moment) => newAssistAlarm(assist, moment));
+  if (alarm.raisedBy !== assist.by.id) throw idTaken();
+  return { alarm: toAlarm(alarm), alertedCount: await countAlerted(context.db, alarm) };
+}

@@ -1,0 +1,26 @@
+import { sql, type Transaction } from 'kysely';
+
+import type { Tables } from './tables';
+
+/** The key of PostgreSQL's advisory lock for a name. */
+export const lockKey = (name: string) => sql`hashtextextended(${name}, 0)`;
+
+/** Waits for every other transaction that has locked this name. For what has no row to lock. */
+export async function lockName(db: Transaction<Tables>, name: string) {
+  await sql`select pg_advisory_xact_lock(${lockKey(name)})`.execute(db);
+}
+
+/** For `= anyOf(list)`, which unlike `in` is one statement whatever the list's length. */
+export const anyOf = (values: string[]) => sql<string>`any(${values})`;
+
+export const textArray = (values: string[]) => sql<string[]>`${values}::text[]`;
+
+const snakeCase = (name: string) => name.replace(/[A-Z]/g, '_$&').toLowerCase();
+
+/** Any number of a table's rows, as a single parameter to select from. */
+export function rowsOf<Table extends keyof Tables>(table: Table, rows: Tables[Table][]) {
+  const named = rows.map((row) =>
+    Object.fromEntries(Object.entries(row).map(([column, value]) => [snakeCase(column), value])),
+  );
+  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(named)})`;
+}

@@ -1,0 +1,39 @@
+import { timingSafeEqual } from 'node:crypto';
+
+import type { FastifyRequest } from 'fastify';
+
+import type { App } from './app';
+import { authenticate, type Caller } from '../accounts/authenticate';
+import type { Context } from '../context';
+import { Refusal } from '../errors';
+import { sha256 } from '../sha256';
+
+const bearerOf = (request: FastifyRequest) =>
+  /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
+/** Guards every route in the scope. It runs before the body is read. */
+export function requireSignIn(scope: App, context: Context) {
+  scope.decorateRequest('caller', null);
+  scope.addHook('onRequest', async (request) => {
+    request.setDecorator('caller', await authenticate(context, bearerOf(request)));
+  });
+}
+
+export const callerOf = (request: FastifyRequest) => request.getDecorator<Caller>('caller');
+
+export function requireCaregiver(scope: App) {
+  scope.addHook('onRequest', async (request) => {
+    if (callerOf(request).role !== 'caregiver') {
+      throw new Refusal('forbidden', 'Only a caregiver can act on alarms');
+    }
+  });
+}
+
+export function requireCallSystem(scope: App, callSystemKey: string) {
+  const expected = sha256(callSystemKey);
+  scope.addHook('onRequest', async (request) => {
+    if (!timingSafeEqual(sha256(bearerOf(request)), expected)) {
+      throw new Refusal('unauthorized', 'The call system key is missing or wrong');
+    }
+  });
+}

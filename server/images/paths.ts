@@ -1,0 +1,3 @@
+export const picturePath = (version: string) => `/images/${version}`;
+
+export const thumbnailPath = (version: string) => `${picturePath(version)}/thumbnail`;
