@@ -1,0 +1,4 @@
+import { createPhoneDevice } from '@/device/phone-device';
+import { start } from '@/start';
+
+start(createPhoneDevice());
