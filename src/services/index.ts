@@ -5,6 +5,7 @@ import { createAlarmActions } from './alarm-actions';
 import { createChatSync, purgeExpiredMessages } from './chat-sync';
 import { createCore } from './core';
 import { createOutbox } from './outbox';
+import { createRinging } from './ringing';
 import { stayConnected } from './stay-connected';
 import { stopAll, whileSignedIn } from './while-signed-in';
 import { wipeWhenSignedOut } from './wipe';
@@ -14,6 +15,7 @@ export function startServices(device: Device) {
   const core = createCore(device);
   const outbox = createOutbox(core);
   const chat = createChatSync(core);
+  const ringing = createRinging(core);
 
   const stop = stopAll(
     whileSignedIn(core.stores.session, () =>
@@ -24,7 +26,8 @@ export function startServices(device: Device) {
         endShiftWhenOutOfReach(core),
       ),
     ),
-    wipeWhenSignedOut(core.stores),
+    ringing.start(),
+    wipeWhenSignedOut(core),
   );
 
   return {
@@ -33,6 +36,7 @@ export function startServices(device: Device) {
     alarmActions: createAlarmActions(core),
     chat,
     outbox,
+    ringing,
     stop,
   };
 }

@@ -1,12 +1,14 @@
 import { Image } from 'expo-image';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Stores } from '@/stores';
 import { isSignedIn } from '@/stores/session-store';
+
+import type { Core } from './core';
+import { clearNotices } from './ringing/sign-in-ended';
 
 const reset = <State>(store: StoreApi<State>) => store.setState(store.getInitialState(), true);
 
-function wipe(stores: Stores) {
+function wipe({ stores, device }: Core) {
   reset(stores.link);
   reset(stores.alarms);
   reset(stores.facility);
@@ -14,6 +16,9 @@ function wipe(stores: Stores) {
   reset(stores.chat);
   reset(stores.drafts);
   reset(stores.destination);
+  reset(stores.ringing);
+  reset(stores.readiness);
+  clearNotices(device.notifier);
   void Image.clearMemoryCache();
 }
 
@@ -21,9 +26,10 @@ function wipe(stores: Stores) {
  * However a sign-in ends, the next caregiver finds nothing of it. A launch with nobody signed in
  * wipes too, in case the app was killed halfway through the last wipe.
  */
-export function wipeWhenSignedOut(stores: Stores) {
-  if (!isSignedIn(stores.session.getState())) wipe(stores);
-  return stores.session.subscribe((now, before) => {
-    if (isSignedIn(before) && !isSignedIn(now)) wipe(stores);
+export function wipeWhenSignedOut(core: Core) {
+  const { session } = core.stores;
+  if (!isSignedIn(session.getState())) wipe(core);
+  return session.subscribe((now, before) => {
+    if (isSignedIn(before) && !isSignedIn(now)) wipe(core);
   });
 }

@@ -11,6 +11,8 @@ import { createDraftsStore } from './drafts-store';
 import { createFacilityStore } from './facility-store';
 import { createLinkStore } from './link-store';
 import { createPreferencesStore } from './preferences-store';
+import { createReadinessStore } from './readiness-store';
+import { createRingingStore } from './ringing-store';
 import { createSessionStore, credentialsOf } from './session-store';
 
 /** The app's state, and the API as used by whoever that state says is signed in. */
@@ -32,6 +34,8 @@ export function createStoresAndApi(device: Device) {
     drafts: createDraftsStore(device.storage),
     preferences: createPreferencesStore(device.storage),
     destination: createDestinationStore(),
+    ringing: createRingingStore(),
+    readiness: createReadinessStore(),
   };
   return { stores, api };
 }
