@@ -8,11 +8,10 @@ export function postgresUrl(databaseName: string): string {
 }
 
 function localServerUrl(): string {
-  const { PGHOST, PGPORT, PGUSER, PGPASSWORD } = process.env;
   // pg's own default is $USER, which containers leave unset.
-  const user = encodeURIComponent(PGUSER || userInfo().username);
-  const password = encodeURIComponent(PGPASSWORD ?? '');
+  const user = encodeURIComponent(process.env.PGUSER || userInfo().username);
+  const password = encodeURIComponent(process.env.PGPASSWORD ?? '');
   // PGHOST may be a socket directory, which pg accepts percent-encoded.
-  const host = encodeURIComponent(PGHOST || 'localhost');
-  return `postgres://${user}:${password}@${host}:${PGPORT || 5432}`;
+  const host = encodeURIComponent(process.env.PGHOST || 'localhost');
+  return `postgres://${user}:${password}@${host}:${process.env.PGPORT || 5432}`;
 }
