@@ -1,0 +1,12 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Call system console · Domelight</title>
+    <link rel="icon" href="/mark.svg" />
+    <link rel="stylesheet" href="/main.css" />
+    <script src="/main.js" defer></script>
+  </head>
+  <body></body>
+</html>
