@@ -2,7 +2,8 @@ import { userInfo } from 'node:os';
 
 /** The address of one database on DATABASE_URL's server, or else on the local PostgreSQL. */
 export function postgresUrl(databaseName: string): string {
-  const url = new URL(process.env.DATABASE_URL || localServerUrl());
+  const url = URL.parse(process.env.DATABASE_URL || localServerUrl());
+  if (!url) throw new Error('DATABASE_URL must look like postgres://USER:PASSWORD@HOST:PORT');
   url.pathname = `/${databaseName}`;
   return url.href;
 }
