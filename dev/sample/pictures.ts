@@ -12,8 +12,8 @@ let pictures: ReturnType<typeof rasteriseAll> | undefined;
 export const samplePictures = () => (pictures ??= rasteriseAll());
 
 /**
- * The server turns off sharp's SVG reader for its whole process, which tests share with the
- * stand-in. So the drawings are read in a process of their own.
+ * The server turns off sharp's SVG reader for its whole process, which the stand-in may share.
+ * So the drawings are read in a process of their own.
  */
 async function rasteriseAll(): Promise<(Picture & { id: string })[]> {
   const { stdout } = await promisify(execFile)(
