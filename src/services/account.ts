@@ -7,13 +7,22 @@ import type { Core } from './core';
 import { every } from './while-signed-in';
 
 export function createAccount({ stores: { session } }: Core) {
+  async function startShift(address: string, request: LoginRequest) {
+    const { token, user, expiresAt } = await logIn(address, request);
+    session.getState().begin(token, { user, username: request.username, expiresAt });
+  }
+
   return {
-    /** Starts a shift. For the user already signed in it is a renewal, and everything is kept. */
     async signIn(address: string, request: LoginRequest) {
       await getSupportedVersion(address);
       session.setState({ address });
-      const { token, user, expiresAt } = await logIn(address, request);
-      session.getState().begin(token, { user, username: request.username, expiresAt });
+      await startShift(address, request);
+    },
+
+    /** Starts a new shift for the user who is signed in. Duty, alarms and drafts are kept. */
+    async renew(password: string) {
+      const { address, shift } = session.getState();
+      if (address && shift) await startShift(address, { username: shift.username, password });
     },
 
     /** Ends the sign-in on this phone at once. Resolves to whether the server knows of it. */

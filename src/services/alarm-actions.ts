@@ -30,12 +30,8 @@ export function createAlarmActions({ api, stores, refresh }: Core) {
     defer: (id: string, request: DeferRequest) =>
       sendNow(() => api.alarms.defer(id, request)).then(hear),
     addNote: (id: string, note: NoteRequest) => sendNow(() => api.alarms.addNote(id, note)),
-
-    async complete(id: string, note: NoteContent) {
-      const alarm = await sendNow(() => api.alarms.complete(id, note));
-      hear(alarm);
-      return alarm;
-    },
+    complete: (id: string, note: NoteContent) =>
+      sendNow(() => api.alarms.complete(id, note)).then(hear),
 
     async assist(request: AssistRequest) {
       const reply = await sendNow(() => api.alarms.assist(request));

@@ -6,6 +6,9 @@ import { createSavedStore } from './saved-on-phone';
 
 const TOKEN_KEY = 'token';
 
+/** How long before the end of a shift the app says so. */
+export const SHIFT_WARNING_MS = 15 * 60 * 1000;
+
 export interface Shift {
   user: User;
   username: string;
@@ -21,6 +24,8 @@ export interface SessionState {
   token: string | null;
   shift: Shift | null;
   endedBy: EndedBy | null;
+  /** True from a sign-in until the screens close, so that the lock does not ask a second time. */
+  justGavePassword: boolean;
   begin(token: string, shift: Shift): void;
   updateUser(user: User): void;
   end(endedBy: EndedBy): void;
@@ -36,10 +41,11 @@ export const createSessionStore = ({ secrets, storage }: Device) =>
       token: secrets.getItem(TOKEN_KEY),
       shift: null,
       endedBy: null,
+      justGavePassword: false,
 
       begin(token, shift) {
         secrets.setItem(TOKEN_KEY, token);
-        set({ token, shift, endedBy: null });
+        set({ token, shift, endedBy: null, justGavePassword: true });
       },
 
       updateUser(user) {

@@ -1,0 +1,43 @@
+export const directory = {
+  search: 'Search by name or zone',
+  presence: { onDuty: 'On duty', loggedIn: 'Logged in', offline: 'Offline' },
+  webClient: 'Web client',
+  noZones: 'No zones',
+  lastSeen: 'last seen {{when}}',
+  me: '{{name}} (you)',
+  empty: { title: 'Nobody else yet', body: 'Coworkers appear once the call system adds them.' },
+  noMatch: { title: 'Nobody matches “{{search}}”', body: 'Try part of a name or a zone.' },
+  failed: {
+    title: 'The directory could not be loaded',
+    body: 'It fills in when the link is back.',
+  },
+} as const;
+
+export const chat = {
+  new: 'New',
+  newTitle: 'New message',
+  newHint: 'Choose one person, or several for a group',
+  start_zero: 'Start chat',
+  start_one: 'Start chat',
+  start_other: 'Start group chat with {{count}}',
+  empty: {
+    title: 'No messages',
+    body: 'Tap New to write to a coworker or the charge nurse.',
+  },
+  failed: { title: 'Messages could not be loaded', body: 'They fill in when the link is back.' },
+  emptyThread: { title: 'No messages yet', body: 'Write the first one below.' },
+  gone: { title: 'This conversation has ended', body: 'Its messages were more than 24 hours old.' },
+  needsLink: 'A new chat can be started once the server answers again',
+  coworker: 'Coworker',
+  onDuty: '{{count}} on duty',
+  preview: '{{name}}: {{body}}',
+  you: 'You',
+  state: { sending: 'Sending', sent: 'Sent', failed: 'Not sent' },
+  retry: 'Retry',
+  message: 'Message',
+  send: 'Send',
+  tooLong: 'Too long to send',
+  newBelow_one: '{{count}} new message',
+  newBelow_other: '{{count}} new messages',
+  footer: 'Messages are removed after 24 hours',
+} as const;
