@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+
+import type { Services } from '@/services';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices() {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices needs the app root above it');
+  return services;
+}

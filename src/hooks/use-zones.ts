@@ -1,0 +1,6 @@
+import { zoneNames } from '@/lib/zones';
+
+import { useFacility } from './use-stores';
+
+export const useZoneNames = (zoneIds: string[]) =>
+  useFacility(({ zones }) => zoneNames(zones, zoneIds));
