@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/banner';
+import { Unplug, WifiOff } from '@/components/ui/icons';
+import { useFacility, useLink } from '@/hooks/use-stores';
+
+import { ShiftBanner } from './shift-banner';
+
+/** Every reason why an alarm might not reach this phone. */
+export function StatusBanners() {
+  const { t } = useTranslation();
+  const isLost = useLink((link) => link.status === 'lost');
+  const callSystemOnline = useFacility((facility) => facility.callSystemOnline);
+
+  return (
+    <>
+      {isLost && (
+        <Banner tone="warning" icon={WifiOff}>
+          {t('banners.disconnected')}
+        </Banner>
+      )}
+      {!isLost && !callSystemOnline && (
+        <Banner tone="warning" icon={Unplug}>
+          {t('banners.callSystemSilent')}
+        </Banner>
+      )}
+      <ShiftBanner />
+    </>
+  );
+}

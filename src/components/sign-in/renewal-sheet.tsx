@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { Avatar } from '@/components/directory/avatar';
+import { SheetHeader } from '@/components/ui/sheet';
+import { useCloseSheet } from '@/components/ui/sheet-context';
+import { useMe } from '@/hooks/use-shift';
+
+import { PasswordForm } from './password-form';
+
+export function RenewalSheet() {
+  const { t } = useTranslation();
+  const me = useMe();
+  const close = useCloseSheet();
+
+  function finish() {
+    toast.success(t('renewal.done'));
+    close();
+  }
+
+  return (
+    <>
+      <SheetHeader
+        leading={<Avatar person={me} size={52} />}
+        title={t('renewal.title')}
+        subtitle={t('renewal.body')}
+      />
+      <PasswordForm submitLabel={t('renewal.submit')} onDone={finish} />
+    </>
+  );
+}
