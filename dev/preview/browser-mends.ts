@@ -1,0 +1,29 @@
+// Two things that React Native has and react-native-web lacks.
+import { Appearance, TextInput } from 'react-native';
+
+// A sheet's text input asks for this when it loses focus.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+type Listener = Parameters<typeof Appearance.addChangeListener>[0];
+
+const systemIsDark = matchMedia('(prefers-color-scheme: dark)');
+const listeners = new Set<Listener>();
+let chosen: 'light' | 'dark' | null = null;
+
+const getColorScheme = () => chosen ?? (systemIsDark.matches ? 'dark' : 'light');
+const announce = () => listeners.forEach((listener) => listener({ colorScheme: getColorScheme() }));
+systemIsDark.addEventListener('change', announce);
+
+// Settings overrides the system's light or dark through this.
+Object.assign(Appearance, {
+  getColorScheme,
+  setColorScheme(scheme: 'light' | 'dark' | 'unspecified') {
+    chosen = scheme === 'unspecified' ? null : scheme;
+    // The first call comes before any component has subscribed.
+    setTimeout(announce);
+  },
+  addChangeListener(listener: Listener) {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  },
+});
