@@ -2,6 +2,8 @@ import { t } from 'i18next';
 
 import type { Notice } from '@/device/notifier';
 import type { AlarmTone } from '@/device/sounder';
+import { placeText } from '@/lib/alarm-text';
+import { dotted } from '@/lib/words';
 import type { Stores } from '@/stores';
 import type { User } from '@contract/accounts';
 import { callsFor } from '@contract/alarm-rules';
@@ -20,20 +22,18 @@ export interface Call {
   notice: Notice;
 }
 
-export const placeOf = (alarm: Alarm) => alarm.location ?? t('ringing.alarm.noLocation');
-
 function toCall(alarm: Alarm): Call {
-  const { id, typeName: type, raisedByName: name, status, escalationLevel } = alarm;
+  const { id, typeName, raisedByName, status, escalationLevel } = alarm;
   const hasEscalated = escalationLevel > 0;
-  const what = name ? t('ringing.alarm.from', { type, name }) : type;
+  const sender = raisedByName && t('alarms.from', { name: raisedByName });
   return {
     key: `${status}:${escalationLevel}:${id}`,
     tone: hasEscalated || alarm.priority <= LOWEST_URGENT_PRIORITY ? 'urgent' : 'routine',
     notice: {
       id: noticeId('alarm', id),
       channel: 'alarms',
-      title: placeOf(alarm),
-      body: hasEscalated ? t('ringing.alarm.escalated', { what }) : what,
+      title: placeText(alarm),
+      body: dotted(typeName, sender, hasEscalated && t('ringing.escalated')),
       color: alarm.typeColorHex,
     },
   };

@@ -1,12 +1,13 @@
 import { t } from 'i18next';
 
 import type { Notice } from '@/device/notifier';
+import { placeText } from '@/lib/alarm-text';
 import type { Thread } from '@/stores/chat-threads';
 import { type Shift, SHIFT_WARNING_MS } from '@/stores/session-store';
 import { isHeldBy } from '@contract/alarm-rules';
 import type { Alarm } from '@contract/alarms';
 
-import { type Call, placeOf } from './calls';
+import type { Call } from './calls';
 import { fixedNotice } from './fixed-notices';
 import { noticeId } from './notice-ids';
 
@@ -55,7 +56,7 @@ export function forForgottenComplete(alarm: Alarm, userId: string, now: number):
   const notice: Notice = {
     id: noticeId('complete', alarm.id),
     channel: 'reminders',
-    title: t('ringing.complete.title', { place: placeOf(alarm) }),
+    title: t('ringing.complete.title', { place: placeText(alarm) }),
     body: t('ringing.complete.body', { minutes: (reminders * COMPLETE_REMINDER_MS) / MINUTE_MS }),
     color: alarm.typeColorHex,
   };

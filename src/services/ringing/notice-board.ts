@@ -28,14 +28,15 @@ export function keepNoticesCurrent({ stores, device }: Core, follow: Follow): St
   function whatIsDue(shift: Shift, now: number) {
     const { threads, openThreadId } = stores.chat.getState();
     const threadOnScreen = isInForeground() ? openThreadId : null;
-    // At a first sign-in the server's time is not yet known, so the offset is added late.
+    // The server's time comes with its first reply, which is after the start.
+    const isTimeKnown = stores.link.getState().status !== 'connecting';
     const since = startedAt + stores.clock.getState().offsetMs;
     const { active } = stores.alarms.getState();
     return [
       ...forCalls(currentCalls(stores, shift.user)),
       ...forLostLink(now - (lostSince ?? now)),
       ...forCallSystem(stores.facility.getState().callSystemOnline),
-      ...forShiftEnding(shift, now),
+      ...(isTimeKnown ? forShiftEnding(shift, now) : []),
       ...active.flatMap((alarm) => forForgottenComplete(alarm, shift.user.id, now)),
       ...threads.flatMap((thread) =>
         thread.id === threadOnScreen ? [] : forUnread(thread, since),

@@ -1,5 +1,8 @@
+import { banners } from './common';
+
 export const ringing = {
   permissionBanner: 'Alarms will not reach you when the app is closed',
+  fix: 'Fix',
 
   channels: {
     alarms: 'Alarms',
@@ -18,11 +21,7 @@ export const ringing = {
     signedInAs: 'Signed in as {{name}}',
   },
 
-  alarm: {
-    noLocation: 'No location given',
-    from: '{{type}} from {{name}}',
-    escalated: '{{what}} · Escalated',
-  },
+  escalated: 'Escalated',
 
   complete: {
     title: 'Finished? {{place}}',
@@ -35,11 +34,11 @@ export const ringing = {
   notices: {
     test: { title: 'Sound test', body: 'This is how an urgent alarm reaches you.' },
     linkLost: {
-      title: 'Disconnected – alarms may be missing',
+      title: banners.disconnected,
       body: 'Check the Wi-Fi. Domelight keeps trying.',
     },
     callSystemSilent: {
-      title: 'Call system not responding – alarms may be missing',
+      title: banners.callSystemSilent,
       body: 'Tell the charge nurse, and check on your residents.',
     },
     shiftEnding: {
@@ -67,5 +66,76 @@ export const ringing = {
   hush: {
     label: 'Hush',
     forAMinute: 'Hush for a minute',
+    hushed: 'Hushed',
+  },
+
+  prompt: {
+    notifications: {
+      title: 'Let alarms reach you',
+      body: 'Domelight needs notifications to show you where help is needed, and to warn you if alarms stop.',
+      action: 'Allow notifications',
+    },
+    battery: {
+      title: 'Keep ringing in your pocket',
+      body: 'Battery saving can stop Domelight while the screen is off. In the list that opens, show all apps, choose Domelight and let it run unrestricted.',
+      action: 'Open battery settings',
+    },
+    later: 'Not now',
+  },
+
+  readiness: {
+    title: 'Will alarms reach me?',
+    link: {
+      ok: 'Connected to the server',
+      pending: 'Connecting to the server',
+      failed: 'Not connected',
+      advice: 'Check the Wi-Fi',
+    },
+    callSystem: {
+      ok: 'Call system responding',
+      pending: 'Call system not checked',
+      failed: 'Call system silent',
+      advice: 'Tell the charge nurse',
+    },
+    registration: {
+      ok: 'Phone registered',
+      pending: 'Phone not yet registered',
+      failed: 'Phone not registered',
+      advice: 'Domelight keeps trying',
+    },
+    permission: {
+      ok: 'Notifications allowed',
+      pending: 'Notifications not checked',
+      failed: 'Notifications are off',
+      advice: 'Allow them for Domelight',
+    },
+    channel: {
+      ok: 'Alarm notifications on',
+      pending: 'Alarm notifications not checked',
+      failed: 'Alarm notifications off',
+      advice: 'Turn “Alarms” back on',
+    },
+    standby: {
+      ok: 'Rings when the app is closed',
+      pending: 'Starting in the background',
+      failed: 'Not running in the background',
+      advice: 'Keep Domelight open',
+    },
+    battery: {
+      ok: 'Battery use unrestricted',
+      pending: 'Battery use not checked',
+      failed: 'Battery saver may delay alarms',
+      advice: 'Set Domelight to unrestricted',
+    },
+    onlyWhileOpen: {
+      title: 'Rings only while open',
+      body: 'An iPhone pauses alarms when it is locked or shows another app',
+    },
+    sound: {
+      title: 'Notification sound',
+      failed: 'It did not play. Restart the phone.',
+      test: 'Test',
+    },
+    retry: 'Retry',
   },
 } as const;
