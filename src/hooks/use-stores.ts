@@ -19,6 +19,8 @@ export const useDirectory = hookFor((stores) => stores.directory);
 export const useFacility = hookFor((stores) => stores.facility);
 export const useLink = hookFor((stores) => stores.link);
 export const usePreferences = hookFor((stores) => stores.preferences);
+export const useReadiness = hookFor((stores) => stores.readiness);
+export const useRinging = hookFor((stores) => stores.ringing);
 export const useSession = hookFor((stores) => stores.session);
 
 /** Whether what is on screen is known to be true, which any action on an alarm needs. */

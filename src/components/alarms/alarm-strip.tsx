@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { HushButton } from '@/components/ringing/hush-button';
 import { Icon } from '@/components/ui/icon';
 import { ChevronRight, Siren } from '@/components/ui/icons';
 import { BAR_TEXT_SCALE, Text } from '@/components/ui/text';
@@ -17,7 +18,10 @@ import { AlarmPicture } from './alarm-picture';
 const LINE = { numberOfLines: 1, maxFontSizeMultiplier: BAR_TEXT_SCALE };
 
 const RedBar = ({ children }: { children: ReactNode }) => (
-  <View className="min-h-14 flex-row items-center gap-2 bg-danger pl-4 pr-2">{children}</View>
+  <View className="min-h-14 flex-row items-center gap-2 bg-danger pl-4 pr-2">
+    {children}
+    <HushButton />
+  </View>
 );
 
 /** Leads to the most pressing alarm that calls for the user, other than the one on screen. */

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { PermissionPrompt } from '@/components/ringing/permission-prompt';
 import { LockGate } from '@/components/sign-in/lock-gate';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { ShiftContext } from '@/hooks/use-shift';
@@ -19,6 +20,7 @@ export function SignedInShell({ children }: { children: ReactNode }) {
           {children}
           <AlarmAnnouncer />
           <DestinationOpener />
+          <PermissionPrompt />
         </LockGate>
       </SheetHost>
     </ShiftContext>

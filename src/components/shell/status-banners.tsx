@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { PermissionBanner } from '@/components/ringing/permission-banner';
 import { Banner } from '@/components/ui/banner';
 import { Unplug, WifiOff } from '@/components/ui/icons';
 import { useFacility, useLink } from '@/hooks/use-stores';
@@ -24,6 +25,7 @@ export function StatusBanners() {
           {t('banners.callSystemSilent')}
         </Banner>
       )}
+      <PermissionBanner />
       <ShiftBanner />
     </>
   );

@@ -1,7 +1,9 @@
 // One by one, because the package's index would put all its icons in the bundle.
+export { default as Activity } from 'lucide-react-native/icons/activity';
 export { default as AlarmClock } from 'lucide-react-native/icons/alarm-clock';
 export { default as ArrowDown } from 'lucide-react-native/icons/arrow-down';
 export { default as Ban } from 'lucide-react-native/icons/ban';
+export { default as BatteryCharging } from 'lucide-react-native/icons/battery-charging';
 export { default as BellOff } from 'lucide-react-native/icons/bell-off';
 export { default as BellRing } from 'lucide-react-native/icons/bell-ring';
 export { default as Check } from 'lucide-react-native/icons/check';
@@ -10,6 +12,7 @@ export { default as ChevronRight } from 'lucide-react-native/icons/chevron-right
 export { default as ChevronsUp } from 'lucide-react-native/icons/chevrons-up';
 export { default as CircleAlert } from 'lucide-react-native/icons/circle-alert';
 export { default as CircleCheck } from 'lucide-react-native/icons/circle-check';
+export { default as CircleDashed } from 'lucide-react-native/icons/circle-dashed';
 export { default as CircleDot } from 'lucide-react-native/icons/circle-dot';
 export { default as Clock } from 'lucide-react-native/icons/clock';
 export { default as Eye } from 'lucide-react-native/icons/eye';
@@ -24,6 +27,7 @@ export { default as MapPinOff } from 'lucide-react-native/icons/map-pin-off';
 export { default as MessageCircle } from 'lucide-react-native/icons/message-circle';
 export { default as Moon } from 'lucide-react-native/icons/moon';
 export { default as NotebookPen } from 'lucide-react-native/icons/notebook-pen';
+export { default as RadioTower } from 'lucide-react-native/icons/radio-tower';
 export { default as RotateCcw } from 'lucide-react-native/icons/rotate-ccw';
 export { default as Search } from 'lucide-react-native/icons/search';
 export { default as SearchX } from 'lucide-react-native/icons/search-x';
@@ -42,5 +46,8 @@ export { default as Unplug } from 'lucide-react-native/icons/unplug';
 export { default as User } from 'lucide-react-native/icons/user';
 export { default as UserCheck } from 'lucide-react-native/icons/user-check';
 export { default as Users } from 'lucide-react-native/icons/users';
+export { default as Volume2 } from 'lucide-react-native/icons/volume-2';
+export { default as VolumeOff } from 'lucide-react-native/icons/volume-off';
+export { default as Wifi } from 'lucide-react-native/icons/wifi';
 export { default as WifiOff } from 'lucide-react-native/icons/wifi-off';
 export { default as X } from 'lucide-react-native/icons/x';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { ReadinessSection } from '@/components/ringing/readiness-section';
 import { AboutSection } from '@/components/settings/about-section';
 import { AppearanceRow } from '@/components/settings/appearance-row';
 import { BiometricRow } from '@/components/settings/biometric-row';
@@ -17,6 +18,7 @@ export default function SettingsScreen() {
     <Screen title={t('tabs.settings')}>
       <ScrollView contentContainerClassName="gap-1 p-3">
         <ProfileCard />
+        <ReadinessSection />
         <RowGroup title={t('settings.thisPhone')}>
           <BiometricRow />
           <AppearanceRow />
