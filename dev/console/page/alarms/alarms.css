@@ -89,6 +89,7 @@
   display: grid;
   grid-template-columns: repeat(3, 1fr);
   gap: 6px;
+  white-space: nowrap;
   margin-bottom: 12px;
 
   div {

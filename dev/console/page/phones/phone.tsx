@@ -17,7 +17,7 @@ export function Phone({ number, scale }: { number: number; scale: number }) {
           title={`Phone ${number}`}
           src={previewUrl}
           allow="autoplay"
-          style={{ ...SCREEN, scale }}
+          style={{ ...SCREEN, transform: `scale(${scale})` }}
           onLoad={() => setLoaded(true)}
         />
       )}

@@ -31,14 +31,20 @@
 
 .phone {
   position: relative;
-  overflow: clip;
   border-radius: 22px;
-  outline: 6px solid light-dark(var(--slate), var(--outline));
-  outline-offset: -1px;
+
+  &::before {
+    content: '';
+    position: absolute;
+    inset: -5px;
+    border-radius: 26px;
+    background: light-dark(var(--slate), var(--outline));
+  }
 
   iframe {
     position: absolute;
     border: 0;
+    border-radius: inherit;
     transform-origin: top left;
   }
 }
@@ -50,6 +56,7 @@
   place-content: center;
   justify-items: center;
   gap: 4px;
+  border-radius: inherit;
   background: var(--slate);
   color: white;
 
