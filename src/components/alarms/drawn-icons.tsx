@@ -22,9 +22,9 @@ const Drawing = (props: GlyphProps & { children: ReactNode }) => (
 /** A round button hanging from its neck cord. */
 export const Pendant = (props: GlyphProps) => (
   <Drawing {...props}>
-    <Path d="M4.5 2c0 4.5 3.5 7.5 7.5 7.5s7.5-3 7.5-7.5" />
-    <Rect x="7.5" y="9.5" width="9" height="12.5" rx="4.5" />
-    <Circle cx="12" cy="16.5" r="1" />
+    <Path d="M12 10.5C7.5 8.8 5 6.8 5 4.6 5 2.9 8 2 12 2s7 .9 7 2.6c0 2.2-2.5 4.2-7 5.9" />
+    <Circle cx="12" cy="16.25" r="5.75" />
+    <Path d="M12 14.25v4M10 16.25h4" />
   </Drawing>
 );
 
@@ -37,22 +37,22 @@ export const CallButton = (props: GlyphProps) => (
   </Drawing>
 );
 
-/** A cord from the ceiling, with its triangular handle. */
+/** A cord with its triangular handle, to be pulled down. */
 export const PullCord = (props: GlyphProps) => (
   <Drawing {...props}>
-    <Path d="M5 2h10M10 2v12" />
-    <Path d="m10 14 5 8H5z" />
-    <Path d="M19 7v7m-2.5-2.5L19 14l2.5-2.5" />
+    <Path d="M9 2v11" />
+    <Path d="m9 13 6 9H3z" />
+    <Path d="M19 4v9m-3-3 3 3 3-3" />
   </Drawing>
 );
 
 /** Someone going over backwards, above the floor. */
 export const Fall = (props: GlyphProps) => (
   <Drawing {...props}>
-    <Circle cx="5" cy="6.5" r="2" />
-    <Path d="m8.5 10.5 4.5 5 4-3.5 4.5 1" />
-    <Path d="m13 15.5 5 2.5" />
-    <Path d="M12.5 3.5 12 8l-3.5 2.5-3.5 2L4 17" />
+    <Circle cx="4.5" cy="6" r="2" />
+    <Path d="m7.5 10.5 5 6 4-5.5 5-.5" />
+    <Path d="m12.5 16.5 5-1L21 18" />
+    <Path d="M12.5 3 12 7.5l-4.5 3L4 16" />
     <Path d="M2 22h20" />
   </Drawing>
 );

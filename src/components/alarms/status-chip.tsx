@@ -32,7 +32,7 @@ const LOOKS = {
 } as const;
 
 const PULSE: CSSAnimationProperties = {
-  animationName: { to: { opacity: 0.78, transform: [{ scale: 0.97 }] } },
+  animationName: { to: { opacity: 0.88, transform: [{ scale: 0.96 }] } },
   animationDuration: 900,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',

@@ -1,3 +1,4 @@
+import AlarmSmoke from 'lucide-react-native/icons/alarm-smoke';
 import Armchair from 'lucide-react-native/icons/armchair';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Bed from 'lucide-react-native/icons/bed';
@@ -5,7 +6,6 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Droplets from 'lucide-react-native/icons/droplets';
-import Flame from 'lucide-react-native/icons/flame';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Pill from 'lucide-react-native/icons/pill';
 import Radar from 'lucide-react-native/icons/radar';
@@ -32,7 +32,7 @@ const GLYPHS: Record<IconName, Glyph> = {
   window: Window,
   wander: Footprints,
   motion: Radar,
-  smoke: Flame,
+  smoke: AlarmSmoke,
   water: Droplets,
   temperature: Thermometer,
   checkIn: CalendarCheck,
