@@ -1,3 +1,4 @@
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
@@ -16,6 +17,7 @@ export function Toasts() {
       position="bottom-center"
       offset={useSafeAreaInsets().bottom + HEIGHT_ABOVE_FOOT}
       visibleToasts={1}
+      animation={{ enter: FadeIn, exit: FadeOut }}
       icons={{
         success: <Icon as={CircleCheck} color="on-primary" />,
         error: <Icon as={CircleAlert} color="on-primary" />,

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 
 import { AssistMessage } from '@/components/alarm-detail/assist-message';
@@ -10,6 +9,7 @@ import { TimerCard } from '@/components/alarm-detail/timer-card';
 import { AlarmStrip } from '@/components/alarms/alarm-strip';
 import { StatusBanners } from '@/components/shell/status-banners';
 import { useAlarmDetail } from '@/hooks/use-alarm-detail';
+import { useRouteId } from '@/hooks/use-route-id';
 
 function AlarmDetail({ id }: { id: string }) {
   const { alarm, detail, problem, retry } = useAlarmDetail(id);
@@ -18,22 +18,24 @@ function AlarmDetail({ id }: { id: string }) {
   return (
     <View className="flex-1 bg-background">
       <DetailBar alarm={alarm} />
-      <ScrollView bounces={false}>
+      <ScrollView bounces={false} stickyHeaderIndices={[1]}>
         <DetailHeader alarm={alarm} />
+        <View>
+          <StatusBanners />
+          <AlarmStrip exceptAlarmId={id} />
+        </View>
         <View className="gap-2.5 p-3">
           <AssistMessage alarm={alarm} />
           <TimerCard alarm={alarm} />
           <TimelineCard detail={detail} hasFailed={problem === 'failed'} onRetry={retry} />
         </View>
       </ScrollView>
-      <StatusBanners />
-      <AlarmStrip exceptAlarmId={id} />
       <DetailActions alarm={alarm} />
     </View>
   );
 }
 
 export default function AlarmDetailScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRouteId();
   return <AlarmDetail key={id} id={id} />;
 }

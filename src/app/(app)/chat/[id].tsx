@@ -1,15 +1,15 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { NoMessages } from '@/components/chat/no-messages';
 import { OpenThread } from '@/components/chat/open-thread';
 import { Screen } from '@/components/shell/screen';
 import { useChat } from '@/hooks/use-stores';
+import { useRouteId } from '@/hooks/use-route-id';
 import { findThread } from '@/stores/chat-store';
 
 export default function ChatScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRouteId();
   const thread = useChat((chat) => findThread(chat, id));
 
   if (thread) return <OpenThread key={id} thread={thread} />;

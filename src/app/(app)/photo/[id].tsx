@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ZoomablePhoto } from '@/components/alarm-detail/zoomable-photo';
@@ -6,10 +5,11 @@ import { Screen } from '@/components/shell/screen';
 import { ImageOff } from '@/components/ui/icons';
 import { Placeholder } from '@/components/ui/placeholder';
 import { useAlarms } from '@/hooks/use-stores';
+import { useRouteId } from '@/hooks/use-route-id';
 
 export default function PhotoScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRouteId();
   const alarm = useAlarms(({ ledger }) => ledger.get(id)?.alarm);
   const caption = alarm?.residentName ?? alarm?.typeName ?? t('detail.title');
 
