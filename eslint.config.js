@@ -67,5 +67,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Here a function named useSomething registers Jest's hooks, not React's.
+  { files: ['test/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

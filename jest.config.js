@@ -1,3 +1,6 @@
+// The phone is in Chicago and the server's times are in UTC, so a mix-up of the two fails a test.
+process.env.TZ = 'America/Chicago';
+
 const aliases = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@(assets|contract|server|dev|test)/(.*)$': '<rootDir>/$1/$2',
@@ -20,8 +23,13 @@ const onPhone = (platform) => {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/fakes/native-modules.ts'],
-    // Under Jest nothing answers React Native's XMLHttpRequest, so axios uses Node's HTTP.
-    moduleNameMapper: { ...aliases, '^axios$': require.resolve('axios') },
+    moduleNameMapper: {
+      ...aliases,
+      // Under Jest nothing answers React Native's XMLHttpRequest, so axios uses Node's HTTP.
+      '^axios$': require.resolve('axios'),
+      // The entry that Metro takes. Jest would take the CommonJS one, whose worklets do not run.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       '/node_modules/(?!@?react-native|@?expo|standard-navigation|nativewind|lucide-react-native|sonner-native|@shopify/flash-list|@gorhom)',

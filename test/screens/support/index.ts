@@ -1,0 +1,4 @@
+export { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+export { useApp } from './app';
+export * from './queries';
