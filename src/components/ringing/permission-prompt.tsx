@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useCallingAlarms } from '@/hooks/use-calling-alarms';
 import { useServices } from '@/hooks/use-services';
 import { useIsCurrent, useReadiness } from '@/hooks/use-stores';
+import { useWhen } from '@/hooks/use-when';
 import type { ReadinessState } from '@/stores/readiness-store';
 
 function nextQuestion({ permission, isBatteryLimited }: ReadinessState) {
@@ -24,9 +25,7 @@ function PermissionSheet() {
   const close = useCloseSheet();
   const question = useReadiness(nextQuestion);
 
-  useEffect(() => {
-    if (!question) close();
-  }, [question, close]);
+  useWhen(question === null, close);
   if (!question) return null;
 
   const { icon, ask } = {
@@ -61,12 +60,10 @@ export function PermissionPrompt() {
   const calling = useCallingAlarms();
   const hasAsked = useRef(false);
 
-  const isTimeToAsk = question !== null && isCurrent && calling.length === 0;
-  useEffect(() => {
-    if (!isTimeToAsk || hasAsked.current) return;
+  useWhen(question !== null && isCurrent && calling.length === 0, () => {
+    if (!hasAsked.current) openSheet(<PermissionSheet />);
     hasAsked.current = true;
-    openSheet(<PermissionSheet />);
-  }, [isTimeToAsk, openSheet]);
+  });
 
   return null;
 }
