@@ -16,6 +16,7 @@ export function createApp({ corsOrigins, logLevel }: { corsOrigins: string[]; lo
   const app = fastify({
     logger: { level: logLevel, serializers: { err: loggableError } },
     bodyLimit: SIZE_LIMITS.jsonMegabytes * MEGABYTE,
+    requestTimeout: 120_000,
     // Far past the longest id, so that the contract is what refuses a long one.
     routerOptions: { maxParamLength: 16_384 },
     frameworkErrors: sendError,

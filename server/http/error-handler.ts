@@ -1,3 +1,5 @@
+import { finished } from 'node:stream';
+
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { ERROR_STATUS, type ErrorReply } from '@contract/errors';
@@ -18,8 +20,7 @@ function describe(error: FastifyError, request: FastifyRequest): ErrorReply {
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const body = describe(error, request);
-  // Fastify hangs up on an oversized body, and a caller that is still sending would see a broken
-  // pipe in place of the reason.
-  if (body.code === 'too_large') reply.removeHeader('connection');
-  reply.status(ERROR_STATUS[body.code]).send(body);
+  const send = () => void reply.status(ERROR_STATUS[body.code]).send(body);
+  // A caller that is answered while still sending sees a broken pipe in place of the reason.
+  finished(request.raw.resume(), send);
 }
