@@ -29,7 +29,7 @@ export const withDefault = <Schema extends z.ZodType>(
 ) =>
   schema
     .nullish()
-    .meta({ default: fallback })
+    .describe(`${JSON.stringify(fallback)} when left out`)
     .transform((value) => value ?? fallback);
 
 export const listWithIds = <Item extends z.ZodType<{ id: string }>>(item: Item) =>

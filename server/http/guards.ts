@@ -11,8 +11,16 @@ import { sha256 } from '../sha256';
 const bearerOf = (request: FastifyRequest) =>
   /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
+/** Tells the OpenAPI document which token the scope's routes take. */
+function documentToken(scope: App, scheme: 'signIn' | 'callSystem', tag: string) {
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ [scheme]: [] }], tags: [tag] };
+  });
+}
+
 /** Guards every route in the scope. It runs before the body is read. */
 export function requireSignIn(scope: App, context: Context) {
+  documentToken(scope, 'signIn', 'Phones and the web client');
   scope.decorateRequest('caller', null);
   scope.addHook('onRequest', async (request) => {
     request.setDecorator('caller', await authenticate(context, bearerOf(request)));
@@ -30,6 +38,7 @@ export function requireCaregiver(scope: App) {
 }
 
 export function requireCallSystem(scope: App, callSystemKey: string) {
+  documentToken(scope, 'callSystem', 'The call system');
   const expected = sha256(callSystemKey);
   scope.addHook('onRequest', async (request) => {
     if (!timingSafeEqual(sha256(bearerOf(request)), expected)) {

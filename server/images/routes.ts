@@ -14,11 +14,13 @@ const SIZES = [
   { size: 'thumbnail', path: thumbnailPath, summary: "The JPEG at an alarm's thumbnailUrl" },
 ] as const;
 
+const jpeg = { content: { 'image/jpeg': { schema: z.instanceof(Buffer) } } };
+
 export function imageRoutes(app: App, context: Context) {
   for (const { size, path, summary } of SIZES) {
     app.get(
       path(':version'),
-      { schema: { summary, params: z.object({ version: externalId }) } },
+      { schema: { summary, params: z.object({ version: externalId }), response: { 200: jpeg } } },
       async (request, reply) => {
         const image = await readImage(context, request.params.version, size);
         return reply.type('image/jpeg').send(image);
@@ -38,7 +40,7 @@ export function callSystemImageRoutes(app: App, context: Context) {
       bodyLimit: SIZE_LIMITS.imageMegabytes * MEGABYTE,
       schema: {
         summary: 'Upload or replace a picture',
-        description: 'The body is the bytes of a JPEG, PNG or WebP.',
+        consumes: ['image/jpeg', 'image/png', 'image/webp'],
         params: idParams,
         response: noContent,
       },
