@@ -5,3 +5,4 @@ export { CALL_SYSTEM_KEY, FACILITY, PASSWORD, START_TIME, USERS } from './facili
 export { RefusedError } from './http';
 export { type Relay, startRelay } from './relay';
 export { type TestServer, useTestServer } from './test-server';
+export { eventually, heardSoFar } from './waiting';

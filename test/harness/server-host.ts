@@ -1,7 +1,7 @@
 // The child process in which a test file's server runs. It takes its orders from test-server.ts.
 import { type RunningServer, type ServerOptions, startServer } from '@server/start';
 
-import { createScratchDatabase } from './database';
+import { createScratchDatabase, runSql } from './database';
 import { CALL_SYSTEM_KEY } from './facility';
 
 export type Orders = typeof orders;
@@ -11,9 +11,16 @@ let server: RunningServer | undefined;
 let time = 0;
 
 const orders = {
+  /** Deleting is many times quicker than migrating again. The one-row tables are overwritten. */
   async emptyDatabase() {
-    const { url, empty } = await database;
-    await empty();
+    const { url } = await database;
+    const tables = await runSql(
+      url,
+      `select tablename as name from pg_tables
+       where schemaname = 'public' and tablename !~ '^(kysely_.*|facility|call_system_link)$'`,
+    );
+    const deletes = tables.map(({ name }) => `all_${name} as (delete from ${name})`);
+    if (deletes.length > 0) await runSql(url, `with ${deletes.join(', ')} select`);
     return url;
   },
   async start(options: Partial<ServerOptions>) {
