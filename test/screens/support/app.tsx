@@ -1,6 +1,13 @@
 import '@/translations';
 
-import { act, cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  configure,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { requireContext } from 'expo-router/build/testing-library/context-stubs';
 import { toast } from 'sonner-native';
 
@@ -31,20 +38,20 @@ export function useApp() {
 
     /** Starts the app, after killing any launch before it. */
     async launch() {
-      app.kill();
+      await app.kill();
       app.services = startServices(app.device);
       await app.openScreens();
     },
 
     /** Mounts the screens anew over services that are running, as after a swipe away. */
     async openScreens() {
-      cleanup();
+      await cleanupAsync();
       render(<Root services={app.services} routes={routes} />);
       await screen.findAllByRole('heading');
     },
 
-    kill() {
-      cleanup();
+    async kill() {
+      await cleanupAsync();
       app.services?.stop();
     },
 
@@ -109,7 +116,7 @@ export function useApp() {
 
   afterEach(async () => {
     toast.dismiss();
-    app.kill();
+    await app.kill();
     await app.wifi.close();
     Date.now = realDateNow;
     performance.now = jest.fn(Date.now);
