@@ -1,8 +1,15 @@
 // Two things that React Native has and react-native-web lacks.
 import { Appearance, TextInput } from 'react-native';
 
-// A sheet's text input asks for this when it loses focus.
+// When a sheet's text input loses focus, it asks which input has it, and for that input's node.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+  Object.assign(prototype, {
+    getScrollableNode() {
+      return this;
+    },
+  });
+}
 
 type Listener = Parameters<typeof Appearance.addChangeListener>[0];
 
