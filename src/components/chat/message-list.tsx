@@ -22,32 +22,46 @@ const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScro
 export function MessageList({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<ChatMessage>>(null);
+  const lastOffset = useRef(0);
   const markRead = useChat((chat) => chat.markRead);
   const [isFollowing, setIsFollowing] = useState(true);
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
   const unread = thread.unreadIds.length;
 
-  const showLatest = () => list.current?.scrollToEnd({ animated: false });
+  const scrollToEnd = () => list.current?.scrollToEnd({ animated: false });
+
+  function showLatest() {
+    setIsFollowing(true);
+    scrollToEnd();
+  }
+
+  // New messages, the keyboard and the banners must not push the last message out of sight.
+  function keepFollowing() {
+    if (isFollowing) scrollToEnd();
+  }
+
+  // Messages can arrive faster than the list scrolls, so only scrolling up stops the following.
+  function noteScroll(scroll: NativeScrollEvent) {
+    if (isNearEnd(scroll)) setIsFollowing(true);
+    else if (scroll.contentOffset.y < lastOffset.current) setIsFollowing(false);
+    lastOffset.current = scroll.contentOffset.y;
+  }
 
   useWhen(unread > 0 && isFollowing && isFocused && isInForeground, () => markRead(thread.id));
   useWhen(thread.unsent.at(-1)?.state === 'sending', showLatest);
 
   return (
-    // The keyboard and the banners take room from the list, and must not hide its last message.
-    <View className="flex-1" onLayout={() => isFollowing && showLatest()}>
+    <View className="flex-1" onLayout={keepFollowing}>
       <FlashList
         testID="message-list"
         ref={list}
         data={[...thread.sent, ...thread.unsent]}
         keyExtractor={(message) => message.id}
         renderItem={({ item }) => <MessageBubble message={item} />}
-        onScroll={({ nativeEvent }) => setIsFollowing(isNearEnd(nativeEvent))}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: FOLLOWING_SHARE,
-          animateAutoScrollToBottom: false,
-        }}
+        onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
+        onContentSizeChange={keepFollowing}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingVertical: 8 }}
       />
