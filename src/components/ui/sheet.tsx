@@ -2,10 +2,11 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, TextInput, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +16,7 @@ import { CloseSheetContext } from './sheet-context';
 import { Text } from './text';
 
 const MARGIN = 16;
+const ROOM_FOR_LABEL = 40;
 
 function Backdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
@@ -26,6 +28,38 @@ function Backdrop(props: BottomSheetBackdropProps) {
       opacity={0.6}
       accessibilityLabel={t('common.close')}
     />
+  );
+}
+
+function Body({ onEscape, children }: { onEscape: () => void; children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets();
+  const scrollView = useRef<BottomSheetScrollViewMethods>(null);
+  const content = useRef<View>(null);
+
+  // When the keyboard takes its room, the field in use and the button after it stay in sight.
+  function scrollToFieldInUse() {
+    if (!content.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_left, top) =>
+      scrollView.current?.scrollTo({ y: top - ROOM_FOR_LABEL, animated: false }),
+    );
+  }
+
+  return (
+    <BottomSheetScrollView
+      ref={scrollView}
+      keyboardShouldPersistTaps="handled"
+      onLayout={scrollToFieldInUse}
+    >
+      <View
+        ref={content}
+        collapsable={false}
+        className="gap-4 px-4"
+        style={{ paddingBottom: bottom + MARGIN }}
+        onAccessibilityEscape={onEscape}
+      >
+        {children}
+      </View>
+    </BottomSheetScrollView>
   );
 }
 
@@ -55,15 +89,9 @@ export function Sheet({ onClose, children }: { onClose: () => void; children: Re
         backgroundStyle={{ backgroundColor: palette.card, borderRadius: 24 }}
         handleIndicatorStyle={{ backgroundColor: palette.edge, width: 40, height: 5 }}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            className="gap-4 px-4"
-            style={{ paddingBottom: insets.bottom + MARGIN }}
-            onAccessibilityEscape={onClose}
-          >
-            <CloseSheetContext value={onClose}>{children}</CloseSheetContext>
-          </View>
-        </BottomSheetScrollView>
+        <Body onEscape={onClose}>
+          <CloseSheetContext value={onClose}>{children}</CloseSheetContext>
+        </Body>
       </BottomSheet>
     </Animated.View>
   );
