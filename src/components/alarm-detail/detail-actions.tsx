@@ -93,7 +93,7 @@ function HolderActions({ alarm, action, disabled }: Props) {
         size="main"
         icon={CircleCheck}
         label={t('alarms.actions.complete')}
-        disabled={disabled}
+        disabled={disabled || action.isPending}
         onPress={() => action.run(startCompleting)}
       />
     </>

@@ -52,7 +52,7 @@ function Steps({ detail }: { detail: AlarmDetail }) {
         <View key={index} accessible className="flex-row gap-3">
           <View className="items-center">
             <View
-              className="h-7 w-7 items-center justify-center rounded-full"
+              className="h-7 w-7 items-center justify-center rounded-full border border-line"
               style={{ backgroundColor: tint }}
             >
               <Icon as={ICONS[kind]} size={15} />

@@ -60,7 +60,8 @@ export function AlarmList() {
       item === HEADING ? (
         <SectionHeading>{t('alarms.undocumented')}</SectionHeading>
       ) : (
-        <AlarmRow alarm={item} hasJustMoved={movement.hasJustMoved} />
+        // Keyed, so that an Accept still on its way does not lock the next alarm in this cell.
+        <AlarmRow key={item.id} alarm={item} hasJustMoved={movement.hasJustMoved} />
       ),
     [movement, t],
   );

@@ -32,7 +32,7 @@ export function AlarmPicture({ alarm, size, frameColor }: Props) {
   const { fill, onFill, outline, tint } = useTypeColors(alarm.typeColorHex);
   const { card } = usePalette();
   const { thumbnailUrl, imageUrl } = alarm;
-  // Remembered by path, so a row that is reused for another alarm starts from its tile.
+  // Remembered by path, so that another alarm or a new picture starts from the tile.
   const [loadedPath, setLoadedPath] = useState<string | null>(null);
   if (loadedPath !== null && loadedPath !== thumbnailUrl) setLoadedPath(null);
   const hasPhoto = loadedPath !== null;

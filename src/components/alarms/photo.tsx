@@ -7,7 +7,7 @@ import { useSession } from '@/hooks/use-stores';
 
 interface Props extends Pick<
   ImageProps,
-  'style' | 'allowDownscaling' | 'contentPosition' | 'onLoad' | 'accessibilityLabel'
+  'style' | 'allowDownscaling' | 'onLoad' | 'accessibilityLabel'
 > {
   path: string;
   onError?: () => void;
