@@ -13,6 +13,7 @@ const light = {
   'danger-ink': '#B91C1C',
   warning: '#FBBF24',
   'on-warning': '#0F172A',
+  'warning-deep': '#D97706',
   'warning-soft': '#FEF3C7',
   'warning-ink': '#92400E',
   success: '#16A34A',

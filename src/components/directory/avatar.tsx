@@ -11,8 +11,8 @@ const SMALLEST_TEXT = 12;
 const DOTS = {
   onDuty: <View className="h-3.5 w-3.5 rounded-full bg-success" />,
   loggedIn: (
-    <View className="h-3.5 w-3.5 overflow-hidden rounded-full border-2 border-warning-ink">
-      <View className="h-full w-1/2 bg-warning-ink" />
+    <View className="h-3.5 w-3.5 overflow-hidden rounded-full border-2 border-warning-deep">
+      <View className="h-full w-1/2 bg-warning-deep" />
     </View>
   ),
   offline: <View className="h-3.5 w-3.5 rounded-full border-2 border-muted" />,

@@ -26,7 +26,7 @@ export function WelcomePage({ subtitle, footer, children }: Props) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
     >
-      <View className="w-full max-w-md grow justify-center gap-4 self-center px-6 pb-16 pt-8">
+      <View className="w-full max-w-md grow justify-center gap-4 self-center px-6 py-6">
         <View className="mb-4 items-center">
           <Image source={mark} style={{ width: 88, height: 88, borderRadius: 22 }} />
           <Text role="heading" className="mt-4 font-bold text-3xl" maxFontSizeMultiplier={1.5}>

@@ -48,7 +48,7 @@ export const renewal = {
 export const signOut = {
   action: 'Sign out',
   question: 'Sign out?',
-  body: 'Alarms stop, and messages are wiped from this phone.',
+  body: 'Alarms stop, and your messages are cleared from this phone.',
   stay: 'Stay signed in',
   handedBack_one: 'This alarm will be handed back: {{alarms}}',
   handedBack_other: 'These alarms will be handed back: {{alarms}}',
@@ -71,7 +71,7 @@ export const settings = {
   unknownVersion: 'Unknown',
   changeServer: {
     title: 'Change server',
-    body: 'Moving to another server signs you out and wipes this phone.',
+    body: 'Moving to another server signs you out and clears your messages from this phone.',
     submit: 'Sign out and switch',
     same: 'is the one in use',
   },

@@ -4,7 +4,7 @@ export const alarms = {
   offDutyNotice: 'Off duty: staff assist will not ring you',
   empty: {
     title: 'No active alarms in your zones',
-    body: 'Connected. A new call shows here at once.',
+    body: 'A new call will show here at once.',
   },
   noZones: {
     title: 'You have no zones',
@@ -103,7 +103,7 @@ export const detail = {
 } as const;
 
 export const sheets = {
-  disconnected: 'Disconnected. What you entered is kept: send it when the link is back.',
+  disconnected: 'Disconnected. What you entered is kept. Send it once you are connected again.',
   whatWasDone: 'What was done',
   note: 'Note',
   completed: 'Completed · encounter time {{duration}}',

@@ -9,14 +9,14 @@ export const directory = {
   noMatch: { title: 'Nobody matches “{{search}}”', body: 'Try part of a name or a zone.' },
   failed: {
     title: 'The directory could not be loaded',
-    body: 'It fills in when the link is back.',
+    body: 'It appears when you reconnect.',
   },
 } as const;
 
 export const chat = {
   new: 'New',
   newTitle: 'New message',
-  newHint: 'Choose one person, or several for a group',
+  newHint: 'Choose one person or several',
   start_zero: 'Start chat',
   start_one: 'Start chat',
   start_other: 'Start group chat with {{count}}',
@@ -24,7 +24,7 @@ export const chat = {
     title: 'No messages',
     body: 'Tap New to write to a coworker or the charge nurse.',
   },
-  failed: { title: 'Messages could not be loaded', body: 'They fill in when the link is back.' },
+  failed: { title: 'Messages could not be loaded', body: 'They appear when you reconnect.' },
   emptyThread: { title: 'No messages yet', body: 'Write the first one below.' },
   gone: { title: 'This conversation has ended', body: 'Its messages were more than 24 hours old.' },
   needsLink: 'A new chat can be started once the server answers again',
