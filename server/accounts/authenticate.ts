@@ -8,7 +8,7 @@ export interface Caller extends Pick<User, 'id' | 'displayName' | 'role' | 'zone
   signInId: string;
 }
 
-const notSignedIn = () => new Refusal('unauthorized', 'You are not signed in');
+export const notSignedIn = () => new Refusal('unauthorized', 'You are not signed in');
 
 export const authenticate = ({ db, now }: Context, token: string): Promise<Caller> =>
   db

@@ -1,43 +1,39 @@
 import { sql } from 'kysely';
 
-import { type Caller, holdSignIn } from './authenticate';
-import { changeAccount, changeAccounts } from './change-accounts';
+import { changeAccounts } from './change-accounts';
 import { type Context, inTransaction } from '../context';
-import { lockKey } from '../db/sql';
-import { unavailable } from '../errors';
+import { anyOf, lockKey, rowsOf } from '../db/sql';
+import type { Tables } from '../db/tables';
 
 /** Held by a process's listening connection for as long as that connection lives. */
 export const listenerLock = (listenerId: number) => lockKey(`listener ${listenerId}`);
 
-export const recordConnected = (
-  context: Context,
-  caller: Caller,
-  socketId: string,
-  listenerId: number,
-) =>
-  inTransaction(context, async (transaction) => {
-    const { db } = transaction;
-    await db
-      .selectFrom('listeners')
-      .select('id')
-      .where('id', '=', listenerId)
-      .forKeyShare()
-      .executeTakeFirstOrThrow(() => unavailable());
+export type Connection = Tables['connections'] & { userId: string };
 
-    return changeAccount(transaction, caller.id, {
-      async write() {
-        await holdSignIn(transaction, caller);
-        const connection = { socketId, listenerId, signInId: caller.signInId };
-        await db.insertInto('connections').values(connection).execute();
-      },
-    });
-  });
+const usersOf = (connections: { userId: string }[]) => connections.map(({ userId }) => userId);
 
-export const recordDisconnected = (context: Context, userId: string, socketId: string) =>
+/** Leaves out any whose sign-in has just ended, or whose listener is being dropped. */
+export const recordConnected = (context: Context, connections: Connection[]) =>
   inTransaction(context, (transaction) =>
-    changeAccount(transaction, userId, {
+    changeAccounts(transaction, usersOf(connections), {
       write: () =>
-        transaction.db.deleteFrom('connections').where('socketId', '=', socketId).execute(),
+        sql`
+          insert into connections
+          select * from ${rowsOf('connections', connections)}
+          where sign_in_id in (select id from sign_ins)
+            and listener_id in (select id from listeners for key share skip locked)
+        `.execute(transaction.db),
+    }),
+  );
+
+export const recordDisconnected = (context: Context, connections: Connection[]) =>
+  inTransaction(context, (transaction) =>
+    changeAccounts(transaction, usersOf(connections), {
+      write: () =>
+        transaction.db
+          .deleteFrom('connections')
+          .where('socketId', '=', anyOf(connections.map(({ socketId }) => socketId)))
+          .execute(),
     }),
   );
 
@@ -59,8 +55,7 @@ export const dropListener = (context: Context, listenerId: number) =>
       .select('userId')
       .where('listenerId', '=', listenerId)
       .execute();
-    const userIds = connections.map(({ userId }) => userId);
-    await changeAccounts(transaction, userIds, {
+    await changeAccounts(transaction, usersOf(connections), {
       write: () => db.deleteFrom('listeners').where('id', '=', listenerId).execute(),
       at: listener.checkedAt,
     });

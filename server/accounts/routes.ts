@@ -9,6 +9,7 @@ import { userRequestSchema } from '@contract/call-system';
 
 import { registerDevice, setDuty, signIn, signOut } from './sign-ins';
 import { listUsers, putUser, removeUser } from './users';
+import { batched } from '../batched';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { callerOf } from '../http/guards';
@@ -29,6 +30,8 @@ export function loginRoute(app: App, context: Context) {
 }
 
 export function accountRoutes(app: App, context: Context) {
+  const readDirectory = batched(() => listUsers(context));
+
   app.delete(
     '/auth/session',
     { schema: { summary: 'Sign out everywhere', response: noContent } },
@@ -68,7 +71,7 @@ export function accountRoutes(app: App, context: Context) {
   app.get(
     '/users',
     { schema: { summary: 'The directory', response: { 200: userSchema.array() } } },
-    () => listUsers(context),
+    () => readDirectory(),
   );
 }
 

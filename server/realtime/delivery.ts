@@ -84,5 +84,5 @@ export function createDelivery(io: SocketServer) {
     accounts.clear();
   }
 
-  return { seat, learn, deliver, dropEveryone };
+  return { signInOf, seat, learn, deliver, dropEveryone };
 }

@@ -1,20 +1,21 @@
 import type { Server as HttpServer } from 'node:http';
 import type { Duplex } from 'node:stream';
+import { setTimeout } from 'node:timers/promises';
 
 import { Server } from 'socket.io';
 
 import { SIZE_LIMITS } from '@contract/call-system';
 
 import { createDelivery } from './delivery';
-import { type Listening, startListener } from './listener';
+import { startListener } from './listener';
 import type { PhoneSocket, SocketServer } from './socket-types';
-import { authenticate } from '../accounts/authenticate';
-import { recordConnected, recordDisconnected } from '../accounts/reachability';
+import { authenticate, notSignedIn } from '../accounts/authenticate';
+import { type Connection, recordConnected, recordDisconnected } from '../accounts/reachability';
+import { batched } from '../batched';
 import { handleMessageSend } from '../chat/socket-events';
 import type { Context } from '../context';
 import { replyFor, unavailable } from '../errors';
 import { MEGABYTE } from '../http/input';
-import { pause } from '../pause';
 
 /** A socket that closes in mid-handshake never gets a disconnect event, so its link is watched. */
 const whenClosed = (socket: PhoneSocket) =>
@@ -23,6 +24,12 @@ const whenClosed = (socket: PhoneSocket) =>
     socket.conn.once('close', resolve);
     socket.once('disconnect', resolve);
   });
+
+/** When a building's phones return together, each is owed hundreds of presence events. */
+function sendQueuedPacketsInOneWrite({ conn, request }: PhoneSocket) {
+  conn.on('flush', () => request.socket.cork());
+  conn.on('drain', () => request.socket.uncork());
+}
 
 /** The Socket.IO side of the server. A socket that it keeps connected has missed nothing. */
 export async function openGateway(context: Context, httpServer: HttpServer, databaseUrl: string) {
@@ -41,15 +48,17 @@ export async function openGateway(context: Context, httpServer: HttpServer, data
     onLost: delivery.dropEveryone,
   });
 
-  /** When the listening ends, all its connections are forgotten together instead. */
-  async function forgetWhenClosed(socket: PhoneSocket, { ended }: Listening) {
+  const connect = batched(async (connections: Connection[]) => {
+    (await recordConnected(context, connections)).forEach(delivery.learn);
+  });
+  const forget = batched((connections: Connection[]) => recordDisconnected(context, connections));
+
+  /** Keeps trying until the listening ends, when all its connections are forgotten together. */
+  async function forgetWhenClosed(socket: PhoneSocket, connection: Connection, ended: AbortSignal) {
     await whenClosed(socket);
     while (!ended.aborted) {
-      try {
-        return await recordDisconnected(context, socket.data.userId, socket.id);
-      } catch {
-        await pause(1000, ended);
-      }
+      if (await forget(connection).catch(() => null)) return;
+      await setTimeout(1000);
     }
   }
 
@@ -58,13 +67,18 @@ export async function openGateway(context: Context, httpServer: HttpServer, data
     if (!listening) throw unavailable();
     const { token } = socket.handshake.auth;
     const caller = await authenticate(context, typeof token === 'string' ? token : '');
-    socket.data = { token, userId: caller.id, signInId: caller.signInId };
+    const signIn = { userId: caller.id, signInId: caller.signInId };
+    socket.data = { ...signIn, token };
+
+    const connection = { ...signIn, socketId: socket.id, listenerId: listening.listenerId };
     try {
-      delivery.learn(await recordConnected(context, caller, socket.id, listening.listenerId));
+      await connect(connection);
     } finally {
-      void forgetWhenClosed(socket, listening);
+      void forgetWhenClosed(socket, connection, listening.ended);
     }
+    // Nothing can be announced between these checks and the socket's joining its rooms.
     if (listening.ended.aborted) throw unavailable();
+    if (!delivery.signInOf(socket)) throw notSignedIn();
   }
 
   io.use((socket, next) => {
@@ -79,6 +93,7 @@ export async function openGateway(context: Context, httpServer: HttpServer, data
 
   io.on('connection', (socket) => {
     socket.on('message:send', (...args) => handleMessageSend(context, socket.data.token, args));
+    sendQueuedPacketsInOneWrite(socket);
     delivery.seat(socket);
   });
 

@@ -11,7 +11,7 @@ const PATIENCE_MS = 3000;
 const RETRY_EVERY_MS = 500;
 
 /** One unbroken stretch of listening. No announcement made during it has been missed. */
-export interface Listening {
+interface Listening {
   listenerId: number;
   ended: AbortSignal;
 }
