@@ -17,8 +17,21 @@ export const color = z
     return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
   });
 
+/** Takes a space for the T, an offset with no colon, and a + that a URL turned into a space. */
+const respellTime = (time: string) =>
+  time
+    .trim()
+    .toUpperCase()
+    .replace(/^(.{10}) /, '$1T')
+    .replace(/ (?=\d\d:?\d\d$)/, '+')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
 /** A time from the call system, in UTC. Year 1 and year 9999 are how some systems say "none". */
-export const givenInstant = instant
+export const givenInstant = z
+  .string()
+  .overwrite(respellTime)
+  .meta({ format: 'date-time' })
+  .pipe(instant)
   .refine((time) => time >= '1970' && time < '9999', 'must be in the years 1970 to 9998')
   .transform((time) => new Date(time).toISOString());
 

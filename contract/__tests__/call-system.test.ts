@@ -16,9 +16,22 @@ test.each(['orange', '#EA58', '#FFEA580C', ''])('"%s" is not a colour', (spellin
   expect(color.safeParse(spelling).success).toBe(false);
 });
 
-test('a time with an offset and seven decimals is read in UTC', () => {
-  expect(givenInstant.parse('2027-01-07T04:00:00.1234567-06:00')).toBe('2027-01-07T10:00:00.123Z');
+test.each([
+  '2027-01-07T04:00:00.0000007-06:00',
+  '2027-01-07 04:00:00-06:00',
+  '2027-01-07T15:30:00+0530',
+  '2027-01-07T11:00:00 01:00',
+  ' 2027-01-07t10:00:00z ',
+])('the time "%s" is read in UTC', (spelling) => {
+  expect(givenInstant.parse(spelling)).toBe('2027-01-07T10:00:00.000Z');
 });
+
+test.each(['2027-01-07T10:00:00', '2027-01-07 10:00', '2027-01-07'])(
+  'the time "%s" is refused for having no offset',
+  (spelling) => {
+    expect(givenInstant.safeParse(spelling).error.issues[0].message).toContain('offset');
+  },
+);
 
 test('a facility takes the default durations', () => {
   const facility = facilityRequestSchema.parse({ name: 'Oak', zones: [EAST], shiftMinutes: null });

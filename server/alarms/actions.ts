@@ -5,28 +5,36 @@ import { isVisibleTo } from '@contract/alarm-rules';
 
 import { changeAlarm } from './change-alarms';
 import { accept, addNote } from './life/caregiver-moves';
-import type { Move } from './life/move';
+import type { Moment, Move, Outcome } from './life/move';
 import { toNote } from './reading';
-import { alarmNotFound } from './stored-alarm';
+import { alarmNotFound, type StoredAlarm } from './stored-alarm';
 import { type Caller, holdSignIn } from '../accounts/authenticate';
-import { type Context, inTransaction, type TransactionContext } from '../context';
+import { type Context, inTransaction } from '../context';
 import { lockName } from '../db/sql';
 import { Refusal } from '../errors';
 
-const changeVisible = (transaction: TransactionContext, by: Caller, id: string, move: Move) =>
-  changeAlarm(transaction, id, (alarm, moment) => {
-    if (!isVisibleTo(alarm, by)) throw alarmNotFound();
-    return move(alarm, moment);
-  });
+type CaregiverMove<Action> = (alarm: StoredAlarm, action: Action, moment: Moment) => Outcome | null;
 
-export const actOnAlarm = (context: Context, by: Caller, id: string, move: Move) =>
-  inTransaction(context, (transaction) => changeVisible(transaction, by, id, move));
+/** To a caregiver, an alarm that they may not see does not exist. */
+const ifVisible =
+  <Action extends { by: Caller }>(move: CaregiverMove<Action>, action: Action): Move =>
+  (alarm, moment) => {
+    if (!isVisibleTo(alarm, action.by)) throw alarmNotFound();
+    return move(alarm, action, moment);
+  };
+
+export const actOnAlarm = <Action extends { by: Caller }>(
+  context: Context,
+  id: string,
+  move: CaregiverMove<Action>,
+  action: Action,
+) => inTransaction(context, (transaction) => changeAlarm(transaction, id, ifVisible(move, action)));
 
 export const acceptAlarm = (context: Context, by: Caller, id: string) =>
   inTransaction(context, async (transaction) => {
     // A sign-out at the same instant must either stop this Accept or see it and hand it back.
     await holdSignIn(transaction, by);
-    return changeVisible(transaction, by, id, (alarm, moment) => accept(alarm, by, moment));
+    return changeAlarm(transaction, id, ifVisible(accept, { by }));
   });
 
 export const writeNote = (
@@ -40,9 +48,7 @@ export const writeNote = (
     const stored = db.selectFrom('alarmNotes').selectAll().where('id', '=', request.id);
     await lockName(db, `note ${request.id}`);
     if (!(await stored.executeTakeFirst())) {
-      await changeVisible(transaction, by, alarmId, (alarm, moment) =>
-        addNote(alarm, { ...request, by }, moment),
-      );
+      await changeAlarm(transaction, alarmId, ifVisible(addNote, { ...request, by }));
     }
 
     const note = await stored.executeTakeFirstOrThrow();

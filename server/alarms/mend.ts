@@ -5,13 +5,13 @@ import { UNSTORABLE_CHARACTER } from '@contract/fields';
 
 import { wordFault } from '../parse-input';
 
-/** The nearest text that a field might take: without what cannot be stored, and cut to length. */
+/** The nearest value that the field takes: storable text cut to length, or the number it spells. */
 function salvage(field: z.ZodType, value: unknown) {
   if (typeof value !== 'string' && typeof value !== 'number') return undefined;
   const text = String(value).split(UNSTORABLE_CHARACTER).join('').trim();
   const tooLong = field.safeParse(text).error?.issues.find((issue) => issue.code === 'too_big');
   const cut = tooLong ? [...text].slice(0, Number(tooLong.maximum)).join('') : text;
-  return field.safeParse(cut).data;
+  return field.safeParse(cut).data ?? field.safeParse(Number(text)).data;
 }
 
 /**

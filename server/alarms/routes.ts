@@ -59,12 +59,8 @@ export function alarmActionRoutes(app: App, context: Context) {
   app.post(
     '/alarms/:id/defer',
     { schema: { summary: 'Defer an alarm', body: deferRequestSchema, ...onOneAlarm } },
-    (request) => {
-      const by = callerOf(request);
-      return actOnAlarm(context, by, request.params.id, (alarm, moment) =>
-        defer(alarm, { ...request.body, by }, moment),
-      );
-    },
+    (request) =>
+      actOnAlarm(context, request.params.id, defer, { ...request.body, by: callerOf(request) }),
   );
 
   app.post(
@@ -83,34 +79,24 @@ export function alarmActionRoutes(app: App, context: Context) {
   app.post(
     '/alarms/:id/complete',
     { schema: { summary: 'End the encounter', body: completeRequestSchema, ...onOneAlarm } },
-    (request) => {
-      const by = callerOf(request);
-      return actOnAlarm(context, by, request.params.id, (alarm, moment) =>
-        complete(alarm, { ...request.body, id: randomUUID(), by }, moment),
-      );
-    },
+    (request) =>
+      actOnAlarm(context, request.params.id, complete, {
+        ...request.body,
+        id: randomUUID(),
+        by: callerOf(request),
+      }),
   );
 
   app.post(
     '/alarms/:id/hand-back',
     { schema: { summary: 'Undo an Accept', ...onOneAlarm } },
-    (request) => {
-      const by = callerOf(request);
-      return actOnAlarm(context, by, request.params.id, (alarm, moment) =>
-        handBack(alarm, by, moment),
-      );
-    },
+    (request) => actOnAlarm(context, request.params.id, handBack, { by: callerOf(request) }),
   );
 
   app.post(
     '/alarms/:id/cancel',
     { schema: { summary: 'Cancel your own staff assist', ...onOneAlarm } },
-    (request) => {
-      const by = callerOf(request);
-      return actOnAlarm(context, by, request.params.id, (alarm, moment) =>
-        cancelAssist(alarm, by, moment),
-      );
-    },
+    (request) => actOnAlarm(context, request.params.id, cancelAssist, { by: callerOf(request) }),
   );
 
   app.post(

@@ -146,6 +146,7 @@ describe('a raise with a bad field', () => {
     ['residentName', 'unstorable', 'Mei\0 Tanaka\ud800', 'Mei Tanaka'],
     ['residentName', 'an object', { first: 'Mei' }, null],
     ['priority', 'out of range', 0, 2],
+    ['priority', 'text', '1', 1],
     ['sourceType', "not the call system's", 'staffAssist', 'callStation'],
     ['raisedAt', 'without an offset', '2027-01-07T09:00:00', START_TIME],
     ['raisedAt', 'impossible', '2027-02-30T09:00:00Z', START_TIME],

@@ -10,8 +10,9 @@ import { Refusal } from '../../errors';
 import { minutesAfter, secondsBetween } from '../../time';
 import type { StoredAlarm } from '../stored-alarm';
 
-type Deferral = z.output<typeof deferRequestSchema> & { by: Person };
-type Writing = z.output<typeof noteRequestSchema> & { by: Person };
+type Action = { by: Person };
+type Deferral = Action & z.output<typeof deferRequestSchema>;
+type Writing = Action & z.output<typeof noteRequestSchema>;
 
 const WRONG_STATE: Record<AlarmStatus, string> = {
   open: 'Accept this alarm first',
@@ -45,7 +46,7 @@ const noteOn = (alarm: StoredAlarm, writing: Writing, { now, facility }: Moment)
   createdAt: now,
 });
 
-export function accept(alarm: StoredAlarm, by: Person, { now }: Moment): Outcome | null {
+export function accept(alarm: StoredAlarm, { by }: Action, { now }: Moment): Outcome | null {
   if (isHeldBy(alarm, by.id)) return null;
   if (alarm.raisedBy === by.id) {
     throw new Refusal('forbidden', 'You cannot accept your own staff assist');
@@ -122,12 +123,12 @@ export function complete(alarm: StoredAlarm, writing: Writing, moment: Moment): 
   };
 }
 
-export function handBack(alarm: StoredAlarm, by: Person, moment: Moment) {
+export function handBack(alarm: StoredAlarm, { by }: Action, moment: Moment) {
   if (!isHeldBy(alarm, by.id)) throw notAllowed(alarm, by);
   return release(alarm, 'byHolder', moment);
 }
 
-export function cancelAssist(alarm: StoredAlarm, by: Person, moment: Moment) {
+export function cancelAssist(alarm: StoredAlarm, { by }: Action, moment: Moment) {
   if (alarm.raisedBy !== by.id) {
     throw new Refusal('forbidden', 'Only the sender of a staff assist can cancel it');
   }
