@@ -41,7 +41,6 @@ async function run() {
     [
       require.resolve('expo/bin/cli'),
       'start',
-      'dev/app',
       `--port=${PORTS.preview}`,
       lan ? '--lan' : '--localhost',
     ],
@@ -52,6 +51,8 @@ async function run() {
       // Without this, Expo announces itself over Bonjour even when it listens on loopback.
       EXPO_UNSTABLE_HEADLESS: '1',
     },
+    // NativeWind gives a phone no styles unless Expo runs in the entry's own folder.
+    'dev/app',
   );
 
   await untilListening(PORTS.server);

@@ -9,7 +9,6 @@ module.exports = withNativeWind(
   { ...getDefaultConfig(__dirname), watchFolders: [root] },
   {
     input: join(root, 'global.css'),
-    configPath: join(root, 'tailwind.config.ts'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   },

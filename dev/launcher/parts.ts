@@ -5,9 +5,14 @@ const running = new Set<ChildProcess>();
 let stopping = false;
 
 /** Runs one part in a Node process of its own. When it ends, everything does. */
-export function startPart(name: string, nodeArguments: string[], env: Record<string, string>) {
+export function startPart(
+  name: string,
+  nodeArguments: string[],
+  env: Record<string, string>,
+  cwd?: string,
+) {
   // Given no terminal, Expo asks no questions and leaves Ctrl-C alone.
-  const part = spawn(process.execPath, nodeArguments, { env: { ...process.env, ...env } });
+  const part = spawn(process.execPath, nodeArguments, { cwd, env: { ...process.env, ...env } });
   part.stdout.pipe(process.stdout);
   part.stderr.pipe(process.stderr);
   running.add(part);
