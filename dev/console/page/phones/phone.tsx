@@ -4,6 +4,13 @@ import { useSetup } from '../stores/setup';
 
 export const SCREEN = { width: 390, height: 844 };
 
+/** To a browser, localhost and 127.0.0.1 are two sites, and another site's frame may get no storage. */
+function onThisHost(address: string) {
+  const url = new URL(address);
+  url.hostname = location.hostname;
+  return url.href;
+}
+
 /** One preview. The dev entry gives each frame name its own storage and push token. */
 export function Phone({ number, scale }: { number: number; scale: number }) {
   const previewUrl = useSetup((setup) => setup.previewUrl);
@@ -15,7 +22,7 @@ export function Phone({ number, scale }: { number: number; scale: number }) {
         <iframe
           name={`phone-${number}`}
           title={`Phone ${number}`}
-          src={previewUrl}
+          src={onThisHost(previewUrl)}
           allow="autoplay"
           style={{ ...SCREEN, transform: `scale(${scale})` }}
           onLoad={() => setLoaded(true)}
