@@ -11,12 +11,12 @@ async function openSettings() {
 test('a phone that is ready says so on every line', async () => {
   await openSettings();
 
-  await shows('Connected to the server');
+  await shows('Server connected');
   await shows('Call system responding');
   await shows('Phone registered');
   await shows('Notifications allowed');
   await shows('Alarm notifications on');
-  await shows('Rings when the app is closed');
+  await shows('Running in the background');
   await shows('Battery use unrestricted');
 });
 
@@ -66,7 +66,7 @@ test('a phone that suspends the app says that it rings only while open', async (
   await openSettings();
 
   await shows('Rings only while open');
-  expect(screen.queryByText('Rings when the app is closed')).toBeNull();
+  expect(screen.queryByText('Running in the background')).toBeNull();
 });
 
 test('Test rings as an alarm does', async () => {

@@ -24,7 +24,7 @@ function CheckRow({ name, icon, health, fix, isRemote }: Check) {
         label={label}
         busy={refreshing}
         onPress={onRefresh}
-        className="min-w-20"
+        className="min-w-[68px] px-3"
       />
     ),
   }[health];
@@ -56,7 +56,7 @@ function SoundTestRow() {
           label={t('ringing.readiness.sound.test')}
           busy={isTesting}
           onPress={ringing.testSound}
-          className="min-w-20"
+          className="min-w-[68px] px-3"
         />
       }
     />

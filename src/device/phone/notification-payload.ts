@@ -59,6 +59,8 @@ export function toNotification({ id, channel, title, body, color }: Notice): Not
     body: asText(body),
     android: {
       channelId: channelId(channel),
+      // Android 7 has no channels, and takes the sound from here.
+      sound: tone,
       smallIcon: SMALL_ICON,
       color: color ?? APP_COLOR,
       visibility: AndroidVisibility.PUBLIC,

@@ -86,8 +86,8 @@ export const ringing = {
   readiness: {
     title: 'Will alarms reach me?',
     link: {
-      ok: 'Connected to the server',
-      pending: 'Connecting to the server',
+      ok: 'Server connected',
+      pending: 'Connecting…',
       failed: 'Not connected',
       advice: 'Check the Wi-Fi',
     },
@@ -116,7 +116,7 @@ export const ringing = {
       advice: 'Turn “Alarms” back on',
     },
     standby: {
-      ok: 'Rings when the app is closed',
+      ok: 'Running in the background',
       pending: 'Starting in the background',
       failed: 'Not running in the background',
       advice: 'Keep Domelight open',
@@ -125,7 +125,7 @@ export const ringing = {
       ok: 'Battery use unrestricted',
       pending: 'Battery use not checked',
       failed: 'Battery saver may delay alarms',
-      advice: 'Set Domelight to unrestricted',
+      advice: 'Choose Unrestricted',
     },
     onlyWhileOpen: {
       title: 'Rings only while open',
