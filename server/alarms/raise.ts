@@ -1,4 +1,6 @@
-import { sql } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
+
+import { CompiledQuery } from 'kysely';
 
 import { callsFor, isFinished } from '@contract/alarm-rules';
 import type { AssistReply } from '@contract/alarms';
@@ -15,25 +17,30 @@ import {
 import { findAlarm } from './reading';
 import { type StoredAlarm, toAlarm } from './stored-alarm';
 import type { Context } from '../context';
-import { rowsOf, textArray } from '../db/sql';
+import { textArray, withColumnNames } from '../db/sql';
 import type { Database } from '../db/tables';
 import { Refusal } from '../errors';
 import type { Facility } from '../facility/facility';
-import { announcing } from '../realtime/announcements';
+import { toPayloads } from '../realtime/announcements';
+
+/** Plain text, because every alarm waits while a query is being built. */
+const INSERT_ALARM = `
+  with held as (select hold_facility() as revision),
+    inserted as (
+      insert into alarms
+      select alarm.* from json_populate_record(null::alarms, $1) as alarm, held
+      where held.revision = $2
+      on conflict (id) do nothing
+      returning announce($3)
+    )
+  select revision, exists (select from inserted) as is_new from held`;
 
 /** Stores and announces the alarm, unless its id is known or the facility has changed. */
 async function insertAlarm(db: Database, alarm: StoredAlarm, facility: Facility) {
-  const { rows } = await sql<{ revision: string; isNew: boolean }>`
-    with held as (select hold_facility() as revision),
-      inserted as (
-        insert into alarms
-        select alarm.* from ${rowsOf('alarms', [alarm])} as alarm, held
-        where held.revision = ${facility.revision}
-        on conflict (id) do nothing
-        returning ${announcing([{ kind: 'alarm', alarm: toAlarm(alarm), push: 'raised' }])}
-      )
-    select revision, exists (select from inserted) as is_new from held
-  `.execute(db);
+  const payloads = toPayloads([{ kind: 'alarm', alarm: toAlarm(alarm), push: 'raised' }]);
+  const { rows } = await db.executeQuery<{ revision: string; isNew: boolean }>(
+    CompiledQuery.raw(INSERT_ALARM, [withColumnNames(alarm), facility.revision, payloads]),
+  );
   return { isNew: rows[0]?.isNew, isFacilityStale: rows[0]?.revision !== facility.revision };
 }
 
@@ -52,6 +59,8 @@ async function raise({ db, now, facilityCache }: Context, make: (moment: Moment)
 }
 
 async function countAlerted(db: Database, alarm: StoredAlarm) {
+  // The announcement is just behind the commit. The phones come before the reply.
+  await setImmediate();
   const nearby = await db
     .selectFrom('users')
     .select(['id', 'role', 'zoneIds', 'presence'])

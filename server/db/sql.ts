@@ -15,12 +15,19 @@ export const anyOf = (values: string[]) => sql<string>`any(${values})`;
 
 export const textArray = (values: string[]) => sql<string[]>`${values}::text[]`;
 
-const snakeCase = (name: string) => name.replace(/[A-Z]/g, '_$&').toLowerCase();
+const columnNames: Record<string, string> = {};
+
+const columnName = (field: string) =>
+  (columnNames[field] ??= field.replace(/[A-Z]/g, '_$&').toLowerCase());
+
+export function withColumnNames(row: object) {
+  const named: Record<string, unknown> = {};
+  for (const [field, value] of Object.entries(row)) named[columnName(field)] = value;
+  return named;
+}
 
 /** Any number of a table's rows, as a single parameter to select from. */
 export function rowsOf<Table extends keyof Tables>(table: Table, rows: Tables[Table][]) {
-  const named = rows.map((row) =>
-    Object.fromEntries(Object.entries(row).map(([column, value]) => [snakeCase(column), value])),
-  );
-  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(named)})`;
+  const json = JSON.stringify(rows.map(withColumnNames));
+  return sql`json_populate_recordset(null::${sql.table(table)}, ${json})`;
 }

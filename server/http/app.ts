@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { fastify } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
@@ -23,14 +22,13 @@ export function createApp({ corsOrigins, logLevel }: { corsOrigins: string[]; lo
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   app.register(cors, {
     origin: corsOrigins,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
     maxAge: 3600,
   });
   // Phones are shared, so nothing they fetch may stay behind in a cache.
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onSend', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
 

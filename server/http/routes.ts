@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import { sql } from 'kysely';
 import * as z from 'zod';
 
@@ -43,25 +44,27 @@ function statusRoutes(app: App, context: Context, eventsFlow: () => boolean) {
   );
 }
 
+function signedInRoutes(signedIn: App, context: Context) {
+  requireSignIn(signedIn, context);
+  accountRoutes(signedIn, context);
+  configRoute(signedIn, context);
+  alarmReadingRoutes(signedIn, context);
+  imageRoutes(signedIn, context);
+  chatRoutes(signedIn, context);
+
+  signedIn.register(async (caregivers: App) => {
+    requireCaregiver(caregivers);
+    alarmActionRoutes(caregivers, context);
+  });
+}
+
 /** Every route, grouped by who may call it. */
 export function addRoutes(app: App, context: Context, { callSystemKey, eventsFlow }: RouteOptions) {
-  app.register(async (anyone: App) => {
-    statusRoutes(anyone, context, eventsFlow);
-    loginRoute(anyone, context);
-  });
-
-  app.register(async (signedIn: App) => {
-    requireSignIn(signedIn, context);
-    accountRoutes(signedIn, context);
-    configRoute(signedIn, context);
-    alarmReadingRoutes(signedIn, context);
-    imageRoutes(signedIn, context);
-    chatRoutes(signedIn, context);
-
-    signedIn.register(async (caregivers: App) => {
-      requireCaregiver(caregivers);
-      alarmActionRoutes(caregivers, context);
-    });
+  app.register(async (people: App) => {
+    await people.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+    statusRoutes(people, context, eventsFlow);
+    loginRoute(people, context);
+    people.register(async (signedIn: App) => signedInRoutes(signedIn, context));
   });
 
   app.register(

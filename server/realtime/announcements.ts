@@ -8,6 +8,7 @@ import type { Push } from '@contract/events';
 import type { Account } from '../accounts/account';
 import type { Tables } from '../db/tables';
 
+/** Where the database's announce() function sends its payloads. */
 export const CHANNEL = 'domelight';
 
 export interface AlarmAnnouncement {
@@ -36,7 +37,7 @@ let serial = 0;
  * delivers together and in order. It drops a payload that repeats within a transaction, so each
  * carries a serial number.
  */
-function toPayloads(announcements: Announcement[]) {
+export function toPayloads(announcements: Announcement[]) {
   const parts = JSON.stringify(announcements).match(PART) ?? [];
   return parts.map((part, index) => `${index < parts.length - 1 ? '+' : '='}${serial++} ${part}`);
 }
@@ -53,10 +54,8 @@ export function createPayloadReader() {
 }
 
 /** An SQL expression that announces if, and when, its statement's transaction commits. */
-export const announcing = (announcements: Announcement[]) => sql`(
-  select count(pg_notify(${CHANNEL}, payload))
-  from unnest(${toPayloads(announcements)}::text[]) as payload
-)`;
+export const announcing = (announcements: Announcement[]) =>
+  sql`announce(${toPayloads(announcements)})`;
 
 export async function announce(db: Transaction<Tables>, announcements: Announcement[]) {
   await sql`select ${announcing(announcements)}`.execute(db);

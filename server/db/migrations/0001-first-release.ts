@@ -1,5 +1,12 @@
 import { type Migration, sql } from 'kysely';
 
+const events = sql`
+  create function announce(payloads text[]) returns void volatile language plpgsql as $$
+  begin
+    perform pg_notify('domelight', payload) from unnest(payloads) as payload;
+  end $$;
+`;
+
 const facility = sql`
   -- One row. The lists are only ever replaced and read whole, and nothing may hold a key to them,
   -- since alarms and accounts outlive any configuration.
@@ -207,6 +214,6 @@ const chat = sql`
 
 export const firstRelease: Migration = {
   async up(db) {
-    for (const statements of [facility, accounts, alarms, chat]) await statements.execute(db);
+    for (const part of [events, facility, accounts, alarms, chat]) await part.execute(db);
   },
 };
