@@ -17,7 +17,7 @@ import { reportEncounters } from './report';
 import { type Context, inTransaction } from '../context';
 import { trackCallSystem } from '../facility/call-system-link';
 import type { App } from '../http/app';
-import { idParams, noContent, validateAllButBody } from '../http/input';
+import { idParams, letBadFieldsThrough, noContent } from '../http/input';
 import { parseInput } from '../parse-input';
 
 export function callSystemAlarmRoutes(app: App, context: Context) {
@@ -30,7 +30,7 @@ export function callSystemAlarmRoutes(app: App, context: Context) {
   }
 
   app.register(async (mending: App) => {
-    mending.setValidatorCompiler(validateAllButBody);
+    letBadFieldsThrough(mending);
 
     mending.post(
       '/alarms',

@@ -5,7 +5,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { SIZE_LIMITS } from '@contract/call-system';
 
 import { sendError } from './error-handler';
-import { MEGABYTE, readJson, validate } from './input';
+import { checkAllInput, MEGABYTE } from './input';
 import { DATABASE_PATIENCE_MS } from '../db/database';
 import { loggableError, Refusal } from '../errors';
 
@@ -32,10 +32,8 @@ export function createApp({ corsOrigins, logLevel }: { corsOrigins: string[]; lo
     reply.header('cache-control', 'no-store');
   });
 
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, readJson);
-  app.setValidatorCompiler(validate);
-  // The compiler holds each reply to its schema, so it is not checked again on the way out.
+  checkAllInput(app);
+  // TypeScript holds each reply to its schema, so it is not checked again on the way out.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {

@@ -1,4 +1,4 @@
-import type { FastifyRequest, FastifySchemaCompiler } from 'fastify';
+import type { FastifyInstance, FastifySchemaCompiler } from 'fastify';
 import * as z from 'zod';
 
 import { externalId } from '@contract/fields';
@@ -12,18 +12,19 @@ export const idParams = z.object({ id: externalId });
 
 export const noContent = { 204: z.undefined().describe('Done') };
 
-const utf8 = new TextDecoder();
-
 /** A body is JSON whatever its content type says. */
-export async function readJson(_request: FastifyRequest, body: Buffer): Promise<unknown> {
-  try {
-    return JSON.parse(utf8.decode(body).trim() || '{}');
-  } catch (error) {
-    throw new Refusal('invalid', `The body is not valid JSON: ${(error as Error).message}`);
-  }
+function readBodiesAsJson(scope: FastifyInstance, decoder: TextDecoder) {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', { parseAs: 'buffer' }, async (_: unknown, body: Buffer) => {
+    try {
+      return JSON.parse(decoder.decode(body).trim() || '{}');
+    } catch (error) {
+      throw new Refusal('invalid', `The body is not valid JSON: ${(error as Error).message}`);
+    }
+  });
 }
 
-export const validate: FastifySchemaCompiler<z.ZodType> =
+const validate: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart }) =>
   (input) => {
     try {
@@ -34,6 +35,15 @@ export const validate: FastifySchemaCompiler<z.ZodType> =
     }
   };
 
-/** For a route that documents its body with a schema, and reads it more forgivingly itself. */
-export const validateAllButBody: FastifySchemaCompiler<z.ZodType> = (route) =>
-  validate(route.httpPart === 'body' ? { ...route, schema: z.looseObject({}) } : route);
+export function checkAllInput(scope: FastifyInstance) {
+  readBodiesAsJson(scope, new TextDecoder('utf-8', { fatal: true }));
+  scope.setValidatorCompiler(validate);
+}
+
+/** For routes that document their body with a schema, and read it more forgivingly themselves. */
+export function letBadFieldsThrough(scope: FastifyInstance) {
+  readBodiesAsJson(scope, new TextDecoder('utf-8'));
+  scope.setValidatorCompiler<z.ZodType>((route) =>
+    validate(route.httpPart === 'body' ? { ...route, schema: z.looseObject({}) } : route),
+  );
+}

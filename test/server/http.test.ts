@@ -67,6 +67,18 @@ describe('a body', () => {
     expect((await post('/alarms', body)).alarm).toMatchObject({ status: 'open', priority: 2 });
   });
 
+  test('that is not UTF-8 is refused as such', async () => {
+    const body = Buffer.from('{"username":"tomás","password":"x"}', 'latin1');
+
+    await expect(server.request('POST', '/auth/login', body)).rejects.toThrow('utf-8');
+  });
+
+  test('that is not UTF-8 still raises its alarm', async () => {
+    const body = Buffer.from('{"id":"a1","location":"Café"}', 'latin1');
+
+    expect((await post('/alarms', body)).alarm.location).toBe('Caf\uFFFD');
+  });
+
   test('that is not JSON is refused as such', async () => {
     expect(await post('/alarms', 'id=a1')).toMatchObject({
       httpStatus: 400,
