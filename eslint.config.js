@@ -68,6 +68,9 @@ module.exports = defineConfig([
     },
   },
   // Here a function named useSomething registers Jest's hooks, not React's.
-  { files: ['test/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: ['test/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'react-hooks/immutability': 'off' },
+  },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

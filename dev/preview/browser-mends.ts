@@ -1,5 +1,7 @@
-// Two things that React Native has and react-native-web lacks.
-import { Appearance, TextInput } from 'react-native';
+// What React Native has and react-native-web lacks.
+import { AccessibilityInfo, Appearance, TextInput } from 'react-native';
+
+AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;
 
 // When a sheet's text input loses focus, it asks which input has it, and for that input's node.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });

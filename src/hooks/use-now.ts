@@ -1,5 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
+import { isInForeground } from '@/device/foreground';
+
 import { useServices } from './use-services';
 
 /** Often enough that a timer never seems to skip or hold a second. */
@@ -8,10 +10,13 @@ const CHECK_INTERVAL_MS = 250;
 const readers = new Set<() => void>();
 let timer: ReturnType<typeof setInterval> | undefined;
 
+// In a pocket, Android keeps timers running but queues every render until the screen is back.
+function tick() {
+  if (isInForeground()) readers.forEach((read) => read());
+}
+
 function watchTime(reader: () => void) {
-  if (readers.size === 0) {
-    timer = setInterval(() => readers.forEach((read) => read()), CHECK_INTERVAL_MS);
-  }
+  if (readers.size === 0) timer = setInterval(tick, CHECK_INTERVAL_MS);
   readers.add(reader);
   return () => {
     readers.delete(reader);

@@ -54,8 +54,8 @@ export const createSessionStore = ({ secrets, storage }: Device) =>
       },
 
       end(endedBy) {
-        secrets.removeItem(TOKEN_KEY);
         set({ token: null, shift: null, endedBy });
+        secrets.removeItem(TOKEN_KEY);
       },
 
       refuse(token) {

@@ -191,8 +191,9 @@ describe('a screen reader', () => {
     await app.signIn();
     await callSystem.raise({ location: 'Apt 112' });
     await waitFor(() =>
-      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
         expect.stringMatching(/^New alarm: Pendant, Apt 112/),
+        { priority: 'high' },
       ),
     );
   });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AlarmPicture } from '@/components/alarms/alarm-picture';
-import { SheetHeader } from '@/components/ui/sheet';
+import { SheetHeader } from '@/components/ui/sheet-header';
 import { placeText } from '@/lib/alarm-text';
 import { dotted } from '@/lib/words';
 import type { Alarm } from '@contract/alarms';

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
 import { Icon } from '@/components/ui/icon';
 import { BellOff, BellRing } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
-import { SheetHeader } from '@/components/ui/sheet';
 import { useCloseSheet } from '@/components/ui/sheet-context';
+import { SheetHeader } from '@/components/ui/sheet-header';
+import { toast } from '@/components/ui/toast';
 import { useAction } from '@/hooks/use-action';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useServices } from '@/hooks/use-services';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { EncounterTime } from '@/components/alarms/running-time';
 import { CircleCheck } from '@/components/ui/icons';
 import { useCloseSheet } from '@/components/ui/sheet-context';
+import { toast } from '@/components/ui/toast';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-services';
 import { useMe } from '@/hooks/use-shift';

@@ -1,11 +1,11 @@
 import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { Choice, ChoiceGroup } from '@/components/ui/choice';
 import { FormField } from '@/components/ui/form-field';
 import { AlarmClock } from '@/components/ui/icons';
 import { useCloseSheet } from '@/components/ui/sheet-context';
+import { toast } from '@/components/ui/toast';
 import { useAction } from '@/hooks/use-action';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useNow } from '@/hooks/use-now';

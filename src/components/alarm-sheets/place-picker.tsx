@@ -16,7 +16,7 @@ import {
 import { Labelled } from '@/components/ui/label';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
-import { SheetHeader } from '@/components/ui/sheet';
+import { SheetHeader } from '@/components/ui/sheet-header';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/use-shift';
 import { useFacility } from '@/hooks/use-stores';

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, View } from 'react-native';
 
 import { SectionHeading } from '@/components/ui/label';
+import { useIsInForeground } from '@/hooks/use-is-in-foreground';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useServices } from '@/hooks/use-services';
 import { useMe } from '@/hooks/use-shift';
 import { useAlarms } from '@/hooks/use-stores';
+import { useWhen } from '@/hooks/use-when';
 import { awaitsDocumenting } from '@/lib/alarm-state';
 import { createRowMovement } from '@/lib/row-movement';
 import { isVisibleTo } from '@contract/alarm-rules';
@@ -54,6 +56,12 @@ export function AlarmList() {
     listTop.current = event.nativeEvent.layout.y;
     recordPlaces();
   }
+
+  // Moves made in a pocket are drawn only now, so every row counts as new.
+  useWhen(useIsInForeground(), () => {
+    movement.record([]);
+    recordPlaces();
+  });
 
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item }) =>

@@ -94,7 +94,12 @@ export const AlarmRow = memo(function AlarmRow({ alarm, hasJustMoved }: Props) {
           ) : (
             status
           )}
-          {action && <Button {...action} className="grow" />}
+          {action && (
+            // A locked button declines a touch, and the row would take it as a tap on itself.
+            <View className="grow" onStartShouldSetResponder={() => true}>
+              <Button {...action} />
+            </View>
+          )}
         </View>
       </Card>
       <View className="absolute inset-y-0 left-0 w-2 overflow-hidden">

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { BAR_TEXT_SCALE, Text } from '@/components/ui/text';
+import { toast } from '@/components/ui/toast';
 import { Toggle } from '@/components/ui/toggle';
 import { useAction } from '@/hooks/use-action';
 import { useMe } from '@/hooks/use-shift';

@@ -34,5 +34,14 @@ export function Photo({ path, onError, ...props }: Props) {
   }
 
   if (hasFailed) return null;
-  return <Image testID="photo" source={source} cachePolicy="memory" onError={fail} {...props} />;
+  return (
+    <Image
+      testID="photo"
+      source={source}
+      cachePolicy="memory"
+      onError={fail}
+      accessible={Boolean(props.accessibilityLabel)}
+      {...props}
+    />
+  );
 }

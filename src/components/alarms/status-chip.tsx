@@ -31,13 +31,13 @@ const LOOKS = {
   cancelled: { icon: Ban, fill: 'line', ink: 'ink' },
 } as const;
 
-const PULSE: CSSAnimationProperties = {
+const PULSE = {
   animationName: { to: { opacity: 0.88, transform: [{ scale: 0.96 }] } },
   animationDuration: 900,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
   animationTimingFunction: 'ease-in-out',
-};
+} satisfies CSSAnimationProperties;
 
 function BackIn({ until }: { until: string }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { CompleteSheet } from '@/components/alarm-sheets/complete-sheet';
 import { Check, CircleCheck } from '@/components/ui/icons';
 import { useOpenSheet } from '@/components/ui/sheet-context';
+import { toast } from '@/components/ui/toast';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-services';
 import { useMe } from '@/hooks/use-shift';

@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { BottomBar } from '@/components/ui/bottom-bar';
 import { LengthCounter } from '@/components/ui/form-field';
@@ -26,6 +27,7 @@ export function Composer({ threadId }: { threadId: string }) {
   const { outbox } = useServices();
   const me = useMe();
   const palette = usePalette();
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const { form } = useDraftForm(`message:${threadId}`, formSchema, (kept) => ({
     body: '',
     ...kept,
@@ -71,9 +73,14 @@ export function Composer({ threadId }: { threadId: string }) {
           className="h-[52px] w-[52px] bg-primary"
         />
       </View>
-      <Text className="-mb-1 text-center text-xs text-muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-        {t('chat.footer')}
-      </Text>
+      {!isTyping && (
+        <Text
+          className="-mb-1 text-center text-xs text-muted"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
+          {t('chat.footer')}
+        </Text>
+      )}
     </BottomBar>
   );
 }

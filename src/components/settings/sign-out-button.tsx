@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { LogOut } from '@/components/ui/icons';
-import { SheetHeader } from '@/components/ui/sheet';
 import { useCloseSheet, useOpenSheet } from '@/components/ui/sheet-context';
+import { SheetHeader } from '@/components/ui/sheet-header';
 
 import { SignOutWarnings } from './sign-out-warnings';
 import { useSignOut } from './use-sign-out';

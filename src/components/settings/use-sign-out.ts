@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
+import { toast } from '@/components/ui/toast';
 import { useServices } from '@/hooks/use-services';
-
-const READING_TIME_MS = 10_000;
 
 export function useSignOut() {
   const { t } = useTranslation();
@@ -11,6 +9,6 @@ export function useSignOut() {
 
   return async function signOut() {
     const serverKnows = await account.signOut();
-    if (!serverKnows) toast.error(t('signOut.serverNotTold'), { duration: READING_TIME_MS });
+    if (!serverKnows) toast.error(t('signOut.serverNotTold'));
   };
 }

@@ -6,7 +6,7 @@ import { SheetHost } from '@/components/ui/sheet-host';
 import { ShiftContext } from '@/hooks/use-shift';
 import { useSession } from '@/hooks/use-stores';
 
-import { AlarmAnnouncer } from './alarm-announcer';
+import { Announcer } from './announcer';
 import { DestinationOpener } from './destination-opener';
 
 export function SignedInShell({ children }: { children: ReactNode }) {
@@ -18,7 +18,7 @@ export function SignedInShell({ children }: { children: ReactNode }) {
       <SheetHost>
         <LockGate>
           {children}
-          <AlarmAnnouncer />
+          <Announcer />
           <DestinationOpener />
           <PermissionPrompt />
         </LockGate>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { CountBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
@@ -10,6 +10,9 @@ import { useCallingAlarms } from '@/hooks/use-calling-alarms';
 import { useChat } from '@/hooks/use-stores';
 import { spoken } from '@/lib/words';
 import { countUnread } from '@/stores/chat-store';
+
+// VoiceOver has no trait for a tab, and would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -35,11 +38,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Pressable
             key={route}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             aria-label={spoken(label, countText)}
             onPress={() => navigation.navigate(route)}
-            className="flex-1 items-center gap-0.5 py-2 active:opacity-60"
+            className="min-h-14 flex-1 items-center gap-0.5 py-2 active:opacity-60"
           >
             <View
               className={`h-8 w-16 items-center justify-center rounded-full ${isSelected ? 'bg-line' : 'bg-card'}`}

@@ -1,3 +1,4 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
@@ -11,11 +12,15 @@ const HEIGHT_ABOVE_FOOT = 140;
 
 export function Toasts() {
   const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
 
   return (
     <Toaster
       position="bottom-center"
-      offset={useSafeAreaInsets().bottom + HEIGHT_ABOVE_FOOT}
+      offset={Math.max(bottom + HEIGHT_ABOVE_FOOT, keyboardHeight + 12)}
+      // On iOS that overlay is modal, and would shut VoiceOver out of the alarms meanwhile.
+      fullWindowOverlay={false}
       visibleToasts={1}
       animation={{ enter: FadeIn, exit: FadeOut }}
       icons={{

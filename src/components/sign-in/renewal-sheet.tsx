@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { Avatar } from '@/components/directory/avatar';
-import { SheetHeader } from '@/components/ui/sheet';
 import { useCloseSheet } from '@/components/ui/sheet-context';
+import { SheetHeader } from '@/components/ui/sheet-header';
+import { toast } from '@/components/ui/toast';
 import { useMe } from '@/hooks/use-shift';
 
 import { PasswordForm } from './password-form';

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { usePalette } from '@/hooks/use-theme';
 
@@ -23,10 +22,6 @@ interface Props {
 export function Banner({ tone, icon, action, children }: Props) {
   const { fill, ink } = TONES[tone];
   const text = { maxFontSizeMultiplier: BAR_TEXT_SCALE, style: { color: usePalette()[ink] } };
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(children);
-  }, [children]);
 
   return (
     <View role="alert" className={`flex-row items-center gap-2 px-4 ${fill}`}>

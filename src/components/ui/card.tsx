@@ -9,7 +9,11 @@ export const Card = ({ className, ...props }: ViewProps) => (
 
 const slice = tv({
   base: 'overflow-hidden border-x border-b border-line bg-card',
-  variants: { isFirst: { true: 'rounded-t-2xl border-t' }, isLast: { true: 'rounded-b-2xl' } },
+  variants: {
+    // Android draws none of a clipped view's children once a border width is removed, not zeroed.
+    isFirst: { true: 'rounded-t-2xl border-t', false: 'border-t-0' },
+    isLast: { true: 'rounded-b-2xl' },
+  },
 });
 
 interface SliceProps extends ViewProps {

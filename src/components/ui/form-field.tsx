@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { countCharacters } from '@/lib/words';
 
 import { Input, type InputProps } from './input';
@@ -12,10 +13,12 @@ const TEXT_AREA_HEIGHT = 84;
 
 export function FieldError({ label, problem }: { label: string; problem: string | undefined }) {
   const { t } = useTranslation();
-  if (!problem) return null;
+  const text = problem && t('common.fieldError', { label, problem });
+  useAnnouncement(text);
+  if (!text) return null;
   return (
     <Text role="alert" className="font-medium text-sm text-danger-ink">
-      {t('common.fieldError', { label, problem })}
+      {text}
     </Text>
   );
 }

@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    maxHeight: 140,
+    maxHeight: 112,
     paddingVertical: 14,
     paddingLeft: 0,
     paddingRight: 14,

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePalette } from '@/hooks/use-theme';
 
 import { type Glyph, Icon } from './icon';
@@ -22,10 +22,7 @@ interface Props {
 export function Notice({ tone, icon = TONES[tone].icon, children }: Props) {
   const { fill, ink } = TONES[tone];
   const color = usePalette()[ink];
-
-  useEffect(() => {
-    if (tone === 'error') AccessibilityInfo.announceForAccessibility(children);
-  }, [tone, children]);
+  useAnnouncement(tone === 'error' && children);
 
   return (
     <View className={`flex-row items-center gap-2.5 rounded-xl px-3 py-2.5 ${fill}`}>

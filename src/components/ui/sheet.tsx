@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
@@ -10,13 +11,20 @@ import { BackHandler, StyleSheet, TextInput, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePalette } from '@/hooks/use-theme';
-
 import { CloseSheetContext } from './sheet-context';
-import { Text } from './text';
 
 const MARGIN = 16;
 const ROOM_FOR_LABEL = 40;
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
+
+// The library's own background and handle are stops for a screen reader, and do nothing there.
+const Background = ({ style }: BottomSheetBackgroundProps) => (
+  <View className="rounded-t-3xl bg-card" style={style} />
+);
+const Handle = () => <View className="my-2.5 h-[5px] w-10 self-center rounded-full bg-edge" />;
 
 function Backdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
@@ -64,7 +72,6 @@ function Body({ onEscape, children }: { onEscape: () => void; children: ReactNod
 }
 
 export function Sheet({ onClose, children }: { onClose: () => void; children: ReactNode }) {
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -76,7 +83,7 @@ export function Sheet({ onClose, children }: { onClose: () => void; children: Re
   }, [onClose]);
 
   return (
-    <Animated.View style={StyleSheet.absoluteFill} exiting={FadeOut.duration(150)}>
+    <Animated.View style={styles.layer} exiting={FadeOut.duration(150)}>
       <BottomSheet
         // Left accessible, the sheet would be one element and VoiceOver could not reach inside it.
         accessible={false}
@@ -86,8 +93,8 @@ export function Sheet({ onClose, children }: { onClose: () => void; children: Re
         topInset={insets.top + MARGIN}
         onClose={onClose}
         backdropComponent={Backdrop}
-        backgroundStyle={{ backgroundColor: palette.card, borderRadius: 24 }}
-        handleIndicatorStyle={{ backgroundColor: palette.edge, width: 40, height: 5 }}
+        backgroundComponent={Background}
+        handleComponent={Handle}
       >
         <Body onEscape={onClose}>
           <CloseSheetContext value={onClose}>{children}</CloseSheetContext>
@@ -96,25 +103,3 @@ export function Sheet({ onClose, children }: { onClose: () => void; children: Re
     </Animated.View>
   );
 }
-
-interface HeaderProps {
-  title: string;
-  subtitle?: string;
-  leading?: ReactNode;
-  trailing?: ReactNode;
-}
-
-export const SheetHeader = ({ title, subtitle, leading, trailing }: HeaderProps) => (
-  <View className="flex-row items-center gap-3.5">
-    {leading}
-    <View className="flex-1 gap-0.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text role="heading" className="shrink font-bold text-xl">
-          {title}
-        </Text>
-        {trailing}
-      </View>
-      {subtitle ? <Text className="text-sm text-muted">{subtitle}</Text> : null}
-    </View>
-  </View>
-);

@@ -7,7 +7,8 @@ export async function tap(name: Name, { role = 'button', inside = () => screen }
   fireEvent.press(await waitFor(() => inside().getByRole(role, { name, disabled: false })));
 }
 
-export const openTab = (name: string) => tap(new RegExp(`^${name}`), { role: 'tab' });
+export const openTab = async (name: string) =>
+  fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}(, \\d|$)`)));
 
 export const field = (label: string) =>
   screen.getAllByLabelText(label).find((element) => element.type === 'TextInput');

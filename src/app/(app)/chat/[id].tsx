@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { NoMessages } from '@/components/chat/no-messages';
 import { OpenThread } from '@/components/chat/open-thread';
 import { Screen } from '@/components/shell/screen';
-import { useChat } from '@/hooks/use-stores';
 import { useRouteId } from '@/hooks/use-route-id';
+import { useChat } from '@/hooks/use-stores';
 import { findThread } from '@/stores/chat-store';
 
 export default function ChatScreen() {

@@ -4,8 +4,8 @@ import { ZoomablePhoto } from '@/components/alarm-detail/zoomable-photo';
 import { Screen } from '@/components/shell/screen';
 import { ImageOff } from '@/components/ui/icons';
 import { Placeholder } from '@/components/ui/placeholder';
-import { useAlarms } from '@/hooks/use-stores';
 import { useRouteId } from '@/hooks/use-route-id';
+import { useAlarms } from '@/hooks/use-stores';
 
 export default function PhotoScreen() {
   const { t } = useTranslation();
