@@ -11,7 +11,7 @@ export async function lockName(db: Transaction<Tables>, name: string) {
 }
 
 /** For `= anyOf(list)`, which unlike `in` is one statement whatever the list's length. */
-export const anyOf = (values: string[]) => sql<string>`any(${values})`;
+export const anyOf = <Value>(values: Value[]) => sql<Value>`any(${values})`;
 
 export const textArray = (values: string[]) => sql<string[]>`${values}::text[]`;
 

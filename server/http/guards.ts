@@ -3,7 +3,7 @@ import { timingSafeEqual } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 
 import type { App } from './app';
-import { authenticate, type Caller } from '../accounts/authenticate';
+import { type Caller, createAuthenticator } from '../accounts/authenticate';
 import type { Context } from '../context';
 import { Refusal } from '../errors';
 import { sha256 } from '../sha256';
@@ -21,6 +21,7 @@ function documentToken(scope: App, scheme: 'signIn' | 'callSystem', tag: string)
 /** Guards every route in the scope. It runs before the body is read. */
 export function requireSignIn(scope: App, context: Context) {
   documentToken(scope, 'signIn', 'Phones and the web client');
+  const authenticate = createAuthenticator(context);
   scope.decorateRequest('caller', null);
   scope.addHook('onRequest', async (request) => {
     request.setDecorator('caller', await authenticate(context, bearerOf(request)));

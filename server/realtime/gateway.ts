@@ -9,10 +9,10 @@ import { SIZE_LIMITS } from '@contract/call-system';
 import { createDelivery } from './delivery';
 import { startListener } from './listener';
 import type { PhoneSocket, SocketServer } from './socket-types';
-import { authenticate, notSignedIn } from '../accounts/authenticate';
+import { createAuthenticator, notSignedIn } from '../accounts/authenticate';
 import { type Connection, recordConnected, recordDisconnected } from '../accounts/reachability';
 import { batched } from '../batched';
-import { handleMessageSend } from '../chat/socket-events';
+import { takeMessages } from '../chat/socket-events';
 import type { Context } from '../context';
 import { replyFor, unavailable } from '../errors';
 import { MEGABYTE } from '../http/input';
@@ -48,6 +48,7 @@ export async function openGateway(context: Context, httpServer: HttpServer, data
     onLost: delivery.dropEveryone,
   });
 
+  const authenticate = createAuthenticator(context);
   const connect = batched(async (connections: Connection[]) => {
     (await recordConnected(context, connections)).forEach(delivery.learn);
   });
@@ -92,7 +93,7 @@ export async function openGateway(context: Context, httpServer: HttpServer, data
   });
 
   io.on('connection', (socket) => {
-    socket.on('message:send', (...args) => handleMessageSend(context, socket.data.token, args));
+    takeMessages(context, socket, () => authenticate(socket.data.token));
     sendQueuedPacketsInOneWrite(socket);
     delivery.seat(socket);
   });

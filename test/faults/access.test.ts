@@ -38,6 +38,19 @@ test("the call system's key opens none of a phone's routes", async () => {
   await expectEach(routes, { token: CALL_SYSTEM_KEY }, '401 unauthorized');
 });
 
+test('requests that arrive together are each answered for their own token', async () => {
+  const phones = await Promise.all(['jo', 'priya', 'tomas', 'dana'].map((id) => server.signIn(id)));
+  await phones[3].signOut();
+
+  const whoAmI = (phone) =>
+    phone.setDuty(true).then(
+      ({ id }) => id,
+      ({ code }) => code,
+    );
+  const once = ['jo', 'priya', 'tomas', 'unauthorized'];
+  expect(await Promise.all([...phones, ...phones].map(whoAmI))).toEqual([...once, ...once]);
+});
+
 describe('a web user in the zone of an alarm', () => {
   let dana;
   beforeEach(async () => {

@@ -62,9 +62,8 @@ describe('a message', () => {
     expect(await heardSoFar(server, jo, 'message')).toEqual([message]);
   });
 
-  test('is read back in the order it was sent', async () => {
-    const sent = [];
-    for (const body of 'abcdef') sent.push(await jo.send(chat.id, body));
+  test('keeps its place when a phone sends its whole queue at once', async () => {
+    const sent = await Promise.all([...'abcdefghijkl'].map((body) => jo.send(chat.id, body)));
 
     expect(await dana.messages(chat.id)).toEqual(sent);
   });
