@@ -24,7 +24,7 @@ export function requireSignIn(scope: App, context: Context) {
   const authenticate = createAuthenticator(context);
   scope.decorateRequest('caller', null);
   scope.addHook('onRequest', async (request) => {
-    request.setDecorator('caller', await authenticate(context, bearerOf(request)));
+    request.setDecorator('caller', await authenticate(bearerOf(request)));
   });
 }
 

@@ -67,7 +67,7 @@ export async function openGateway(context: Context, httpServer: HttpServer, data
     const listening = listener.current();
     if (!listening) throw unavailable();
     const { token } = socket.handshake.auth;
-    const caller = await authenticate(context, typeof token === 'string' ? token : '');
+    const caller = await authenticate(typeof token === 'string' ? token : '');
     const signIn = { userId: caller.id, signInId: caller.signInId };
     socket.data = { ...signIn, token };
 
