@@ -205,18 +205,20 @@ describe('Hush', () => {
 });
 
 test("a hush ends by the server's pings when the phone's timers have stalled", async () => {
-  const { account, ringing } = phone.services;
+  const { account, ringing, stores } = phone.services;
   const stalled = jest.spyOn(global, 'setInterval').mockReturnValue(undefined);
   await account.signIn(server.url, { username: 'jo', password: PASSWORD });
   stalled.mockRestore();
   await phone.linkIs('current');
   await raise();
+  let time = server.now().getTime();
+  stores.clock.setState({ now: () => time });
   ringing.hush();
+  expect(playing()).toBeNull();
 
-  const { now } = Date;
-  const later = jest.spyOn(Date, 'now').mockImplementation(() => now() + 60_000);
+  time += 60_000;
 
-  await eventually(() => expect(playing()).toBe('urgent')).finally(() => later.mockRestore());
+  await eventually(() => expect(playing()).toBe('urgent'));
 });
 
 describe('the volume', () => {
