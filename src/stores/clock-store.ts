@@ -3,22 +3,28 @@ import type { KeyValueStore } from '@/device/key-value-store';
 import { createSavedStore } from './saved-on-phone';
 
 export interface ClockState {
-  /** How far the server's clock is ahead of the phone's. */
+  /** How far the server's clock was ahead of the phone's, for a launch that cannot ask it. */
   offsetMs: number;
-  /** The server's time. The phone's own clock decides nothing. */
+  /** The server's time. */
   now(): number;
-  /** Takes in the time from a reply to a request that left at `askedAt`, by the phone's clock. */
-  align(serverTime: string, askedAt: number): void;
+  align(serverTime: string, roundTripMs: number): void;
 }
 
-export const createClockStore = (storage: KeyValueStore) =>
-  createSavedStore<ClockState>({ storage, name: 'clock', fields: ['offsetMs'] }, (set, get) => ({
-    offsetMs: 0,
+/** Time passes by the phone's stopwatch, so setting the phone's clock changes nothing. */
+export function createClockStore(storage: KeyValueStore) {
+  let stopwatchStart = Date.now() - performance.now();
 
-    now: () => Date.now() + get().offsetMs,
+  return createSavedStore<ClockState>(
+    { storage, name: 'clock', fields: ['offsetMs'] },
+    (set, get) => ({
+      offsetMs: 0,
 
-    align(serverTime, askedAt) {
-      const halfway = Math.round((askedAt + Date.now()) / 2);
-      set({ offsetMs: Date.parse(serverTime) - halfway });
-    },
-  }));
+      now: () => Math.round(stopwatchStart + performance.now() + get().offsetMs),
+
+      align(serverTime, roundTripMs) {
+        stopwatchStart = Date.now() - performance.now();
+        set({ offsetMs: Math.round(Date.parse(serverTime) + roundTripMs / 2 - Date.now()) });
+      },
+    }),
+  );
+}

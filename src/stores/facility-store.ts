@@ -19,9 +19,9 @@ export const createFacilityStore = (api: Api, clock: StoreApi<ClockState>) =>
     deferOptions: [],
 
     async refetch(signal) {
-      const askedAt = Date.now();
+      const askedAt = performance.now();
       const { serverTime, ...config } = await api.facility.getConfig(signal);
-      clock.getState().align(serverTime, askedAt);
+      clock.getState().align(serverTime, performance.now() - askedAt);
       set(config);
     },
   }));

@@ -21,16 +21,17 @@ import { soundWarning } from './volume';
 /** Keeps the phone's notifications equal to those that the state calls for. */
 export function keepNoticesCurrent({ stores, device }: Core, follow: Follow): Stop {
   const { notifier, sounder } = device;
-  const startedAt = Date.now();
+  const startedAt = performance.now();
   let posted = new Map<string, DueNotice>();
   let lostSince: number | null = null;
+  /** The start by the server's time, once that is known. */
+  let since: number | null = null;
 
   function whatIsDue(shift: Shift, now: number) {
     const { threads, openThreadId } = stores.chat.getState();
     const threadOnScreen = isInForeground() ? openThreadId : null;
     // The server's time comes with its first reply, which is after the start.
     const isTimeKnown = stores.link.getState().status !== 'connecting';
-    const since = startedAt + stores.clock.getState().offsetMs;
     const { active } = stores.alarms.getState();
     return [
       ...forCalls(currentCalls(stores, shift.user)),
@@ -39,13 +40,15 @@ export function keepNoticesCurrent({ stores, device }: Core, follow: Follow): St
       ...(isTimeKnown ? forShiftEnding(shift, now) : []),
       ...active.flatMap((alarm) => forForgottenComplete(alarm, shift.user.id, now)),
       ...threads.flatMap((thread) =>
-        thread.id === threadOnScreen ? [] : forUnread(thread, since),
+        since === null || thread.id === threadOnScreen ? [] : forUnread(thread, since),
       ),
     ];
   }
 
   function review(shift: Shift, now: number) {
-    lostSince = stores.link.getState().status === 'lost' ? (lostSince ?? now) : null;
+    const { status } = stores.link.getState();
+    lostSince = status === 'lost' ? (lostSince ?? now) : null;
+    if (status === 'current') since ??= now - (performance.now() - startedAt);
 
     const before = posted;
     posted = new Map(whatIsDue(shift, now).map((due) => [due.notice.id, due]));
