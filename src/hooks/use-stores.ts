@@ -16,6 +16,7 @@ export const useChat = hookFor((stores) => stores.chat);
 export const useClock = hookFor((stores) => stores.clock);
 export const useDestination = hookFor((stores) => stores.destination);
 export const useDirectory = hookFor((stores) => stores.directory);
+export const useDrafts = hookFor((stores) => stores.drafts);
 export const useFacility = hookFor((stores) => stores.facility);
 export const useLink = hookFor((stores) => stores.link);
 export const usePreferences = hookFor((stores) => stores.preferences);

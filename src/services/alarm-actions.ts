@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 import { RequestError } from '@/api/request-error';
 import type {
   AssistRequest,
@@ -5,6 +7,7 @@ import type {
   NoteContent,
   NoteRequest,
 } from '@contract/alarm-actions';
+import { isFinished } from '@contract/alarm-rules';
 
 import type { Core } from './core';
 
@@ -33,10 +36,14 @@ export function createAlarmActions({ api, stores, refresh }: Core) {
     complete: (id: string, note: NoteContent) =>
       sendNow(() => api.alarms.complete(id, note)).then(hear),
 
+    /** Resolves to the number of coworkers that it rang. */
     async assist(request: AssistRequest) {
-      const reply = await sendNow(() => api.alarms.assist(request));
+      const raise = (id: string) => sendNow(() => api.alarms.assist({ ...request, id }));
+      let reply = await raise(request.id);
+      // An earlier try got through and is already over, so this is a new call for help.
+      if (isFinished(reply.alarm)) reply = await raise(randomUUID());
       hear(reply.alarm);
-      return reply;
+      return reply.alertedCount;
     },
   };
 }

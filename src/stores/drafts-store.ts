@@ -4,8 +4,12 @@ import { createSavedStore } from './saved-on-phone';
 
 export type DraftKey = 'assist' | `${'note' | 'defer' | 'message'}:${string}`;
 
-/** The fields of a form that was begun and not yet sent. */
-type Draft = Record<string, unknown>;
+/** A form that was begun, and that the server is not known to have. */
+interface Draft {
+  values: Record<string, unknown>;
+  /** The id under which these very values were last sent. */
+  sentAs?: string;
+}
 
 export interface DraftsState {
   drafts: Partial<Record<DraftKey, Draft>>;

@@ -54,6 +54,9 @@ function noteStep(note: AlarmNote, myId: string): Step {
   };
 }
 
+/** The raise is timed by the call system's clock, which may be ahead of the server's. */
+const orderOf = (step: Step) => (step.kind === 'raised' ? 0 : Date.parse(step.at));
+
 /** An alarm's changes and notes as one story, oldest first. */
 export const timelineSteps = (
   { timeline, notes }: AlarmDetail,
@@ -67,4 +70,4 @@ export const timelineSteps = (
       ...wordsFor(entry, zones, myId),
     })),
     ...notes.map((note) => noteStep(note, myId)),
-  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  ].sort((a, b) => orderOf(a) - orderOf(b));

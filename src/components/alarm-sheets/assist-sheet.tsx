@@ -10,19 +10,19 @@ import { BellOff, BellRing } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
 import { useCloseSheet } from '@/components/ui/sheet-context';
 import { SheetHeader } from '@/components/ui/sheet-header';
-import { toast } from '@/components/ui/toast';
 import { useAction } from '@/hooks/use-action';
 import { useDraftForm } from '@/hooks/use-draft-form';
+import { useIsMounted } from '@/hooks/use-is-mounted';
 import { useServices } from '@/hooks/use-services';
 import { useAlarms } from '@/hooks/use-stores';
 import { useWhen } from '@/hooks/use-when';
+import { toast } from '@/lib/toast';
 import { assistRequestSchema } from '@contract/alarm-actions';
 import { LIMITS } from '@contract/fields';
 
 import { PlaceField, PlacePicker } from './place-picker';
 import { SubmitButton } from './submit-button';
 import { useAssistReach } from './use-assist-reach';
-import { useRequestId } from './use-request-id';
 
 const formSchema = assistRequestSchema.omit({ id: true });
 
@@ -51,29 +51,38 @@ export function AssistSheet({ location }: { location: string }) {
   const close = useCloseSheet();
   const action = useAction();
   const reach = useAssistReach();
-  const { withId, lastId } = useRequestId();
+  const isMounted = useIsMounted();
   const [view, setView] = useState<'form' | 'places' | 'rangNobody'>('form');
 
-  const { form, discardDraft } = useDraftForm('assist', formSchema, (kept) => ({
-    location,
-    message: kept.message ?? '',
-  }));
+  const { form, sentAs, idForSending, discardDraft } = useDraftForm(
+    'assist',
+    formSchema,
+    (kept) => ({
+      location,
+      message: kept.message ?? '',
+    }),
+  );
   const place = useController({ control: form.control, name: 'location' });
 
   function finish(alertedCount: number) {
     discardDraft();
-    if (alertedCount === 0) return setView('rangNobody');
-    toast.success(t('sheets.assist.rang', { count: alertedCount }));
-    close();
+    if (alertedCount > 0) {
+      toast.success(t('sheets.assist.rang', { count: alertedCount }));
+      close();
+    } else if (isMounted()) {
+      setView('rangNobody');
+    } else {
+      toast.error(`${t('sheets.assist.rangNobody.title')}. ${t('sheets.assist.rangNobody.body')}`);
+    }
   }
 
   const submit = form.handleSubmit((request) =>
-    action.run(async () => finish((await alarmActions.assist(withId(request))).alertedCount)),
+    action.run(() => alarmActions.assist({ ...request, id: idForSending() }).then(finish)),
   );
 
-  // Its reply was lost, but the assist has turned up in the list.
-  const wasRaised = useAlarms(({ ledger }) => lastId !== undefined && ledger.has(lastId));
-  useWhen(wasRaised && action.error !== null, () => finish(reach));
+  // An assist whose reply was lost has turned up, sent from this sheet or an earlier one.
+  const hasArrived = useAlarms(({ ledger }) => sentAs !== undefined && ledger.has(sentAs));
+  useWhen(hasArrived && !action.isPending, action.error ? () => finish(reach) : discardDraft);
 
   function choosePlace(chosen: string) {
     place.field.onChange(chosen);

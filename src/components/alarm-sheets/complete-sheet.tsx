@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { EncounterTime } from '@/components/alarms/running-time';
 import { CircleCheck } from '@/components/ui/icons';
 import { useCloseSheet } from '@/components/ui/sheet-context';
-import { toast } from '@/components/ui/toast';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-services';
 import { useMe } from '@/hooks/use-shift';
 import { useWhen } from '@/hooks/use-when';
 import { durationText } from '@/lib/duration-text';
+import { toast } from '@/lib/toast';
 import { completeRequestSchema } from '@contract/alarm-actions';
 import { isHeldBy } from '@contract/alarm-rules';
 import type { Alarm } from '@contract/alarms';
@@ -27,12 +27,15 @@ export function CompleteSheet(props: { alarm: Alarm }) {
   const me = useMe();
   const close = useCloseSheet();
   const action = useAction();
-  const { alarm, obstacle } = useLiveAlarm(props.alarm, (live) => isHeldBy(live, me.id));
-  const { form, discardDraft } = useNoteForm(alarm.id, completeRequestSchema);
+  const { alarm, notes, obstacle } = useLiveAlarm(props.alarm, (live) => isHeldBy(live, me.id));
+  const { form, sentAs, discardDraft } = useNoteForm(alarm.id, completeRequestSchema);
 
   const submit = form.handleSubmit((note) =>
     action.run(() => alarmActions.complete(alarm.id, note)),
   );
+
+  const isDraftAlreadyANote = notes.some((note) => note.id === sentAs);
+  useWhen(isDraftAlreadyANote, discardDraft);
 
   // Success is read from the alarm, so a Complete whose reply was lost ends the same way.
   useWhen(alarm.status === 'completed' && alarm.acceptedBy === me.id, () => {

@@ -5,13 +5,14 @@ import { Choice, ChoiceGroup } from '@/components/ui/choice';
 import { FormField } from '@/components/ui/form-field';
 import { AlarmClock } from '@/components/ui/icons';
 import { useCloseSheet } from '@/components/ui/sheet-context';
-import { toast } from '@/components/ui/toast';
 import { useAction } from '@/hooks/use-action';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useNow } from '@/hooks/use-now';
 import { useServices } from '@/hooks/use-services';
 import { useFacility } from '@/hooks/use-stores';
+import { useWhen } from '@/hooks/use-when';
 import { timeText } from '@/lib/time-text';
+import { toast } from '@/lib/toast';
 import { deferRequestSchema } from '@contract/alarm-actions';
 import { canBeDeferred } from '@contract/alarm-rules';
 import type { Alarm } from '@contract/alarms';
@@ -41,6 +42,14 @@ export function DeferSheet(props: { alarm: Alarm }) {
     name: 'reasonId',
     rules: { deps: 'text' },
   }).field;
+
+  // The facility may withdraw a choice while the sheet is open.
+  const isReasonOffered = reasons.some(({ id }) => id === reason.value);
+  useWhen(Boolean(reason.value) && !isReasonOffered, () => reason.onChange(null));
+  useWhen(!lengths.includes(length.value), () =>
+    lengths[0] ? length.onChange(lengths[0]) : close(),
+  );
+
   const until = useNow((now) => timeText(now + length.value * 60_000));
 
   const submit = form.handleSubmit((request) =>

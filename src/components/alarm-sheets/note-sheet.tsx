@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { NotebookPen } from '@/components/ui/icons';
 import { useCloseSheet } from '@/components/ui/sheet-context';
-import { toast } from '@/components/ui/toast';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-services';
 import { useMe } from '@/hooks/use-shift';
+import { useWhen } from '@/hooks/use-when';
+import { toast } from '@/lib/toast';
 import { noteContentSchema } from '@contract/alarm-actions';
 import { isHeldBy } from '@contract/alarm-rules';
 import type { Alarm } from '@contract/alarms';
@@ -16,7 +17,6 @@ import { NoteFields } from './note-fields';
 import { SubmitButton } from './submit-button';
 import { useLiveAlarm } from './use-live-alarm';
 import { useNoteForm } from './use-note-form';
-import { useRequestId } from './use-request-id';
 
 export function NoteSheet(props: { alarm: Alarm }) {
   const { t } = useTranslation();
@@ -24,18 +24,22 @@ export function NoteSheet(props: { alarm: Alarm }) {
   const me = useMe();
   const close = useCloseSheet();
   const action = useAction();
-  const { withId } = useRequestId();
-  const { alarm, obstacle } = useLiveAlarm(props.alarm, (live) => isHeldBy(live, me.id));
-  const { form, discardDraft } = useNoteForm(alarm.id, noteContentSchema);
+  const { alarm, notes, obstacle } = useLiveAlarm(props.alarm, (live) => isHeldBy(live, me.id));
+  const { form, sentAs, idForSending, discardDraft } = useNoteForm(alarm.id, noteContentSchema);
+
+  function finish() {
+    toast.success(t('sheets.noteSaved'));
+    discardDraft();
+    close();
+  }
 
   const submit = form.handleSubmit((note) =>
-    action.run(async () => {
-      await alarmActions.addNote(alarm.id, withId(note));
-      toast.success(t('sheets.noteSaved'));
-      discardDraft();
-      close();
-    }),
+    action.run(() => alarmActions.addNote(alarm.id, { ...note, id: idForSending() }).then(finish)),
   );
+
+  // A note whose reply was lost has turned up, sent from this sheet or an earlier one.
+  const hasArrived = notes.some((note) => note.id === sentAs);
+  useWhen(hasArrived && !action.isPending, action.error ? finish : discardDraft);
 
   return (
     <FormProvider {...form}>

@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 
-import { useAlarms } from '@/hooks/use-stores';
-import { isFinished } from '@contract/alarm-rules';
+import { useAlarmDetail } from '@/hooks/use-alarm-detail';
 import type { Alarm } from '@contract/alarms';
 
 function whatBecameOf(alarm: Alarm, whenOpened: Alarm) {
@@ -23,9 +22,9 @@ function whatBecameOf(alarm: Alarm, whenOpened: Alarm) {
  * `obstacle` says why, and the sheet stays open with what was typed.
  */
 export function useLiveAlarm(whenOpened: Alarm, isAllowed: (alarm: Alarm) => boolean) {
-  const entry = useAlarms(({ ledger }) => ledger.get(whenOpened.id));
-  const alarm = entry?.alarm ?? whenOpened;
+  const { alarm = whenOpened, detail, problem } = useAlarmDetail(whenOpened.id);
+  const notes = detail?.notes ?? [];
 
-  if (!entry?.listed && !isFinished(alarm)) return { alarm, obstacle: t('sheets.overtaken.gone') };
-  return { alarm, obstacle: isAllowed(alarm) ? null : whatBecameOf(alarm, whenOpened) };
+  if (problem === 'gone') return { alarm, notes, obstacle: t('sheets.overtaken.gone') };
+  return { alarm, notes, obstacle: isAllowed(alarm) ? null : whatBecameOf(alarm, whenOpened) };
 }

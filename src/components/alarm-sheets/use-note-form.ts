@@ -7,11 +7,13 @@ import type { completeRequestSchema } from '@contract/alarm-actions';
 /** Add note and Complete share an alarm's draft, so a note begun in one is there in the other. */
 export function useNoteForm(alarmId: string, schema: typeof completeRequestSchema) {
   const offeredIds = useFacility(({ presetNotes }) => presetNotes.map((note) => note.id));
-  const { form, discardDraft } = useDraftForm(`note:${alarmId}`, schema, (kept) => ({
+  const draft = useDraftForm(`note:${alarmId}`, schema, (kept) => ({
     presetNoteIds: [],
     customText: '',
     ...kept,
   }));
+
+  const { form } = draft;
 
   // A choice that the facility has withdrawn could be neither unticked nor sent.
   useEffect(() => {
@@ -20,5 +22,5 @@ export function useNoteForm(alarmId: string, schema: typeof completeRequestSchem
     if (stillOffered.length < chosen.length) form.setValue('presetNoteIds', stillOffered);
   }, [form, offeredIds]);
 
-  return { form, discardDraft };
+  return draft;
 }

@@ -75,7 +75,7 @@ export function AlarmList() {
   );
 
   return (
-    <View className="flex-1" onLayout={recordListTop}>
+    <View testID="alarm-list-frame" className="flex-1" onLayout={recordListTop}>
       <FlashList
         testID="alarm-list"
         ref={list}

@@ -30,7 +30,7 @@ export function AlarmStrip({ exceptAlarmId }: { exceptAlarmId?: string }) {
   const { white } = usePalette();
   const calling = useCallingAlarms().filter((alarm) => alarm.id !== exceptAlarmId);
   const [first] = calling;
-  if (!first) return null;
+  if (!first) return <WaitingBar />;
 
   return (
     <RedBar>
@@ -54,7 +54,7 @@ export function AlarmStrip({ exceptAlarmId }: { exceptAlarmId?: string }) {
   );
 }
 
-/** The count alone: under the list, which shows the alarms itself, and on the lock screen. */
+/** The count alone: where the alarms themselves are on screen, and on the lock screen. */
 export function WaitingBar() {
   const { t } = useTranslation();
   const count = useCallingAlarms().length;

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { BAR_TEXT_SCALE, Text } from '@/components/ui/text';
-import { toast } from '@/components/ui/toast';
 import { Toggle } from '@/components/ui/toggle';
 import { useAction } from '@/hooks/use-action';
 import { useMe } from '@/hooks/use-shift';
@@ -14,7 +13,7 @@ export function DutyToggle() {
   const isOnDuty = useMe().presence === 'onDuty';
   const isCurrent = useIsCurrent();
   const setDuty = useDirectory((directory) => directory.setDuty);
-  const { run, isPending } = useAction({ onError: toast.error });
+  const { run, isPending } = useAction({ toastsError: true });
   const disabled = !isCurrent || isPending;
 
   return (

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { CompleteSheet } from '@/components/alarm-sheets/complete-sheet';
 import { Check, CircleCheck } from '@/components/ui/icons';
 import { useOpenSheet } from '@/components/ui/sheet-context';
-import { toast } from '@/components/ui/toast';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-services';
 import { useMe } from '@/hooks/use-shift';
@@ -19,7 +18,7 @@ export function useRowAction(alarm: Alarm, hasJustMoved: (alarmId: string) => bo
   const me = useMe();
   const disabled = !useIsCurrent();
   const openSheet = useOpenSheet();
-  const { run, isPending } = useAction({ onError: toast.error });
+  const { run, isPending } = useAction({ toastsError: true });
 
   function accept() {
     // The finger was on its way to whichever row stood here before.

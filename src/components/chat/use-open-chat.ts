@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { errorText } from '@/api/error-text';
 import { hasCode } from '@/api/request-error';
-import { toast } from '@/components/ui/toast';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-services';
 import { useMe } from '@/hooks/use-shift';
@@ -16,7 +15,7 @@ export function useOpenChat(go: (route: string) => void) {
   const { run, isPending } = useAction({
     describeError: (error) =>
       hasCode(error, 'unreachable') ? t('chat.needsLink') : errorText(error),
-    onError: toast.error,
+    toastsError: true,
   });
 
   const openWith = (coworkerIds: string[]) =>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { BatteryCharging, BellRing } from '@/components/ui/icons';
-import { useCloseSheet, useOpenSheet } from '@/components/ui/sheet-context';
+import { useCloseSheet, useIsSheetOpen, useOpenSheet } from '@/components/ui/sheet-context';
 import { SheetHeader } from '@/components/ui/sheet-header';
 import { Text } from '@/components/ui/text';
 import { useCallingAlarms } from '@/hooks/use-calling-alarms';
@@ -52,15 +52,16 @@ function PermissionSheet() {
   );
 }
 
-/** Asks once after sign-in for what the phone has yet to allow, but never over a calling alarm. */
+/** Asks once after sign-in for what the phone has yet to allow, but never over an alarm or a sheet. */
 export function PermissionPrompt() {
   const openSheet = useOpenSheet();
   const question = useReadiness(nextQuestion);
   const isCurrent = useIsCurrent();
   const calling = useCallingAlarms();
+  const isBusy = useIsSheetOpen() || calling.length > 0;
   const hasAsked = useRef(false);
 
-  useWhen(question !== null && isCurrent && calling.length === 0, () => {
+  useWhen(question !== null && isCurrent && !isBusy, () => {
     if (!hasAsked.current) openSheet(<PermissionSheet />);
     hasAsked.current = true;
   });

@@ -14,6 +14,7 @@ import { Notice } from '@/components/ui/notice';
 import { useOpenSheet } from '@/components/ui/sheet-context';
 import { SheetHeader } from '@/components/ui/sheet-header';
 import { useAction } from '@/hooks/use-action';
+import { useIsMounted } from '@/hooks/use-is-mounted';
 import { useServices } from '@/hooks/use-services';
 import { useSession } from '@/hooks/use-stores';
 import { addressText, serverAddressSchema } from '@/lib/server-address';
@@ -25,6 +26,7 @@ function ServerSheet({ current }: { current: string }) {
   const { t } = useTranslation();
   const { device, stores } = useServices();
   const signOut = useSignOut();
+  const isMounted = useIsMounted();
   const { run, isPending, error } = useAction({ describeError: signInErrorText });
 
   const another = serverAddressSchema(device.allowsHttp).refine(
@@ -40,6 +42,7 @@ function ServerSheet({ current }: { current: string }) {
     run(async () => {
       // A slip of the finger must not cost a working sign-in, so the new server answers first.
       await getSupportedVersion(address);
+      if (!isMounted()) return;
       void signOut();
       stores.session.setState({ address });
     }),

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { toast } from '@/components/ui/toast';
 import { useServices } from '@/hooks/use-services';
+import { toast } from '@/lib/toast';
 
 export function useSignOut() {
   const { t } = useTranslation();

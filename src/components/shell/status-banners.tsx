@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PermissionBanner } from '@/components/ringing/permission-banner';
 import { Banner } from '@/components/ui/banner';
-import { Unplug, WifiOff } from '@/components/ui/icons';
-import { useFacility, useLink } from '@/hooks/use-stores';
+import { Unplug, VolumeOff, WifiOff } from '@/components/ui/icons';
+import { useFacility, useLink, useReadiness } from '@/hooks/use-stores';
 
 import { ShiftBanner } from './shift-banner';
 
@@ -12,6 +12,7 @@ export function StatusBanners() {
   const { t } = useTranslation();
   const isLost = useLink((link) => link.status === 'lost');
   const callSystemOnline = useFacility((facility) => facility.callSystemOnline);
+  const hasToneFailed = useReadiness((readiness) => readiness.hasToneFailed);
 
   return (
     <>
@@ -23,6 +24,11 @@ export function StatusBanners() {
       {!isLost && !callSystemOnline && (
         <Banner tone="warning" icon={Unplug}>
           {t('banners.callSystemSilent')}
+        </Banner>
+      )}
+      {hasToneFailed && (
+        <Banner tone="danger" icon={VolumeOff}>
+          {t('banners.toneFailed')}
         </Banner>
       )}
       <PermissionBanner />

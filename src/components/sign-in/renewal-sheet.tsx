@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/directory/avatar';
 import { useCloseSheet } from '@/components/ui/sheet-context';
 import { SheetHeader } from '@/components/ui/sheet-header';
-import { toast } from '@/components/ui/toast';
 import { useMe } from '@/hooks/use-shift';
+import { toast } from '@/lib/toast';
 
 import { PasswordForm } from './password-form';
 

@@ -1,6 +1,7 @@
 import { createContext, type ReactElement, use } from 'react';
 
 export const OpenSheetContext = createContext<((content: ReactElement) => void) | null>(null);
+export const IsSheetOpenContext = createContext(false);
 export const CloseSheetContext = createContext<(() => void) | null>(null);
 
 /** A function that shows its argument in a bottom sheet, in place of any that is open. */
@@ -15,5 +16,7 @@ export function useCloseSheet() {
   if (!close) throw new Error("useCloseSheet is for a sheet's content");
   return close;
 }
+
+export const useIsSheetOpen = () => use(IsSheetOpenContext);
 
 export const useIsInSheet = () => use(CloseSheetContext) !== null;

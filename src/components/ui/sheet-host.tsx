@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 import { Keyboard, View } from 'react-native';
 
 import { Sheet } from './sheet';
-import { OpenSheetContext } from './sheet-context';
+import { IsSheetOpenContext, OpenSheetContext } from './sheet-context';
 
 interface OpenSheet {
   id: number;
@@ -32,7 +32,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
   return (
     <OpenSheetContext value={open}>
       <View className="flex-1" aria-hidden={sheet !== null} collapsable={false}>
-        {children}
+        <IsSheetOpenContext value={sheet !== null}>{children}</IsSheetOpenContext>
       </View>
       {sheet && (
         <Sheet key={sheet.id} onClose={close}>

@@ -115,7 +115,7 @@ export const sheets = {
     deferred: 'This alarm has been deferred',
     completed: 'This alarm has been completed',
     cancelled: 'This alarm has been cancelled',
-    gone: 'This alarm is no longer active',
+    gone: 'This alarm is no longer in your zones',
   },
   defer: {
     howLong: 'For how long',

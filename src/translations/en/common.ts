@@ -42,6 +42,7 @@ export const errors = {
 export const banners = {
   disconnected: 'Disconnected – alarms may be missing',
   callSystemSilent: 'Call system not responding – alarms may be missing',
+  toneFailed: 'The alarm tone did not play – restart the phone',
   shiftEnding: 'Your shift ends at {{time}}, and alarms stop',
   renew: 'Renew',
 } as const;

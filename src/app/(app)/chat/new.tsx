@@ -9,11 +9,13 @@ import { AboveKeyboard } from '@/components/ui/above-keyboard';
 import { BottomBar } from '@/components/ui/bottom-bar';
 import { Button } from '@/components/ui/button';
 import { MessageCircle } from '@/components/ui/icons';
+import { useDirectory } from '@/hooks/use-stores';
 import { toggled } from '@/lib/toggled';
 
 export default function NewChatScreen() {
   const { t } = useTranslation();
-  const [chosenIds, setChosenIds] = useState<string[]>([]);
+  const [tickedIds, setTickedIds] = useState<string[]>([]);
+  const chosenIds = useDirectory(({ users }) => tickedIds.filter((id) => users.has(id)));
   const { openWith, isPending } = useOpenChat(router.replace);
 
   return (
@@ -21,7 +23,7 @@ export default function NewChatScreen() {
       <Screen hasBack title={t('chat.newTitle')} subtitle={t('chat.newHint')}>
         <PeopleList
           chosenIds={chosenIds}
-          onPress={({ id }) => setChosenIds(toggled(chosenIds, id))}
+          onPress={({ id }) => setTickedIds(toggled(chosenIds, id))}
         />
         <BottomBar>
           <Button
