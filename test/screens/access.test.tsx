@@ -1,6 +1,11 @@
+import { notificationAsync } from 'expo-haptics';
 import { Dimensions, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { openAlarm, screen, shows, tap, useApp } from './support';
+import { acceptFromList, openAlarm, screen, shows, tap, useApp, waitFor } from './support';
+
+jest.mock('expo-haptics');
+jest.mock('react-native-reanimated/lib/module/hook/useReducedMotion');
 
 const { server, app } = useApp();
 
@@ -34,4 +39,24 @@ test('at 200% text, a capped title does not keep a line height that would go on 
   window.mockRestore();
 
   expect({ fontSize, lineHeight }).toEqual({ fontSize: 26, lineHeight: undefined });
+});
+
+test.each([
+  ['an escalated chip pulses', false, 1],
+  ['it is still when the phone asks for reduced motion', true, 0],
+])('%s', async (_name, isReduced, pulses) => {
+  useReducedMotion.mockReturnValue(isReduced);
+  await server.callSystem.raise();
+  await server.advance({ minutes: 2 });
+  await app.signIn();
+  await shows('Escalated · level 1');
+  expect(screen.queryAllByTestId('pulse')).toHaveLength(pulses);
+});
+
+test('an action answers with a haptic', async () => {
+  await server.callSystem.raise();
+  await app.signIn();
+  notificationAsync.mockClear();
+  await acceptFromList('Apt 104');
+  await waitFor(() => expect(notificationAsync.mock.calls).toEqual([['success']]));
 });

@@ -1,4 +1,14 @@
-import { openAlarm, screen, shows, stopsShowing, tap, useApp, waitFor, within } from './support';
+import {
+  fireEvent,
+  openAlarm,
+  screen,
+  shows,
+  stopsShowing,
+  tap,
+  useApp,
+  waitFor,
+  within,
+} from './support';
 
 const { server, app } = useApp();
 const { callSystem } = server;
@@ -10,15 +20,13 @@ async function openNewAlarm(request?) {
   return alarm;
 }
 
-const HEADER_BUTTONS = ['Back', 'Staff assist'];
+const actions = () =>
+  screen
+    .getAllByRole('button')
+    .map((button) => button.props.accessibilityLabel)
+    .filter((name) => !['Back', 'Staff assist', 'Hush for a minute'].includes(name));
 
-const offers = (...names) =>
-  waitFor(() =>
-    expect(screen.getAllByRole('button').map((button) => button.props.accessibilityLabel)).toEqual([
-      ...HEADER_BUTTONS,
-      ...names,
-    ]),
-  );
+const offers = (...names) => waitFor(() => expect(actions()).toEqual(names));
 
 const timerCard = () => within(screen.getByTestId('timer-card'));
 
@@ -97,6 +105,31 @@ test('the timeline says why an alarm was taken from its holder', async () => {
   await offers('Hand back', 'Add note', 'Complete');
   await app.pass({ minutes: 10 });
   await shows('Not reset in time after you accepted');
+});
+
+test("the timeline starts with the raise when the call system's clock is fast", async () => {
+  await openNewAlarm({ raisedAt: '2027-01-07T10:00:40Z' });
+  await tap('Accept');
+  await waitFor(() =>
+    expect(screen.getByTestId('timeline')).toHaveTextContent(/Raised.*Accepted by you/),
+  );
+});
+
+test('a timeline that could not be loaded offers another try', async () => {
+  await callSystem.raise();
+  await app.signIn();
+  jest.spyOn(app.services.api.alarms, 'get').mockRejectedValueOnce(new Error());
+  fireEvent.press(await screen.findByText('Apt 104'));
+
+  await tap('Try again');
+
+  await shows('Raised');
+});
+
+test('its buttons are disabled while the link is lost', async () => {
+  await openNewAlarm();
+  await app.loseLink();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled());
 });
 
 test('an escalation shows its level and the zones that it added', async () => {

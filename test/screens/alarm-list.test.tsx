@@ -48,6 +48,16 @@ test("ages are right when the phone's clock is ten minutes fast", async () => {
   await shows('15m');
 });
 
+test("setting the phone's clock in mid-shift changes no age", async () => {
+  await app.signIn();
+  const realNow = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 9 * 3600_000);
+
+  await callSystem.raise({ raisedAt: '2027-01-07T09:45:00Z' });
+
+  await shows('15m');
+});
+
 test("times follow the phone's 24-hour habit", async () => {
   getCalendars.mockReturnValue([{ uses24hourClock: true }]);
   await callSystem.raise({ raisedAt: '2027-01-07T03:30:00Z' });
@@ -103,6 +113,20 @@ test('a row that has not moved takes a tap just after another is added below it'
   fireEvent.press(row('Apt 104').getByRole('button', { name: 'Accept' }));
 
   await shows('Accepted by you');
+});
+
+test('a tap just after a banner has moved the list accepts nothing', async () => {
+  await callSystem.raise();
+  await app.signIn();
+  await findRow('Apt 104');
+  jest.spyOn(performance, 'now').mockReturnValue(performance.now() + 1000);
+  fireEvent(screen.getByTestId('alarm-list-frame'), 'layout', {
+    nativeEvent: { layout: { y: 40 } },
+  });
+
+  fireEvent.press(row('Apt 104').getByRole('button', { name: 'Accept' }));
+
+  expect(row('Apt 104').getByRole('button', { name: 'Accept' })).not.toBeBusy();
 });
 
 test('a cancelled alarm leaves the list', async () => {

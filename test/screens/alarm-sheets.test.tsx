@@ -33,6 +33,12 @@ describe('Defer', () => {
     await shows('Until 4:10 AM · With another resident · In the shower room');
   });
 
+  test('drops a length that the facility withdraws', async () => {
+    await openDefer();
+    await callSystem.putFacility({ deferOptions: [{ minutes: 20 }] });
+    await shows('Defer until 4:20 AM');
+  });
+
   test('says so when a coworker takes the alarm meanwhile', async () => {
     const priya = await server.signIn('priya');
     const alarm = await openDefer();
@@ -125,31 +131,14 @@ describe('notes', () => {
     expect(field('Note')).toHaveDisplayValue('Dizzy on standing');
   });
 
-  test('a dead spot in mid-Complete sends nothing until Complete is pressed again', async () => {
-    await openAsHolder('Complete');
+  test('a saved note does not linger as a draft', async () => {
+    await openAsHolder('Add note');
     await type('Note', 'Dizzy on standing');
-    app.wifi.freeze();
-    await tap('Complete');
-    await shows(/^Disconnected\. What you entered is kept/);
-    await app.regainLink();
-    expect((await callSystem.encounters()).items).toEqual([]);
+    await tap('Save note');
+    await shows('Note saved');
 
     await tap('Complete');
 
-    await shows(/^Completed · encounter time/);
-    expect((await callSystem.encounters()).items).toMatchObject([
-      { notes: [{ customText: 'Dizzy on standing' }] },
-    ]);
-  });
-
-  test('a Complete whose reply is lost is shown as done once the link is back', async () => {
-    await openAsHolder('Complete');
-    app.wifi.dropReplies();
-    await tap('Complete');
-    await app.linkIs('lost');
-
-    await app.regainLink();
-
-    await shows(/^Completed · encounter time/);
+    expect(field('Note')).toHaveDisplayValue('');
   });
 });

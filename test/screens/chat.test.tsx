@@ -95,6 +95,21 @@ test('a message written in a short dead spot goes out by itself, in order', asyn
   await waitFor(async () => expect(await storedBodies()).toEqual(['First', 'Second']));
 });
 
+test('a message with no acknowledgement turns red at ten seconds', async () => {
+  await openChat();
+  await app.loseLink();
+  await type('Message', 'She is settled');
+  const startTimer = jest.spyOn(globalThis, 'setTimeout');
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  const [runOut] = startTimer.mock.calls.find(([, delay]) => delay > 9000 && delay <= 10_000);
+  startTimer.mockRestore();
+  await findBubble('Sending');
+
+  act(runOut);
+
+  expect(screen.getByText('Not sent')).toBeOnTheScreen();
+});
+
 test('a message that was left unsent stays red and unsent, an hour and a restart later', async () => {
   await openChat();
   await app.loseLink();
@@ -116,7 +131,6 @@ test('a red message that the server did get turns sent, with one copy', async ()
   app.wifi.dropReplies();
   await send('She is settled');
   await findBubble('Not sent');
-  await tap('Retry');
 
   await app.regainLink();
 

@@ -1,5 +1,5 @@
 import { setAppState } from '@test/fakes/fake-app-state';
-import { reportNetwork } from '@test/fakes/fake-network';
+import { netInfo, reportNetwork } from '@test/fakes/fake-network';
 
 import {
   act,
@@ -50,6 +50,11 @@ test('a phone that wrongly reports no network connects all the same', async () =
   await app.signIn();
   act(() => reportNetwork(false));
   await stopsShowing(DISCONNECTED);
+});
+
+test('the phone probes no address on the internet to judge its network', () => {
+  const [[{ reachabilityShouldRun }]] = netInfo.configure.mock.calls;
+  expect(reachabilityShouldRun()).toBe(false);
 });
 
 test.each(['Messages', 'Directory', 'Settings'])('the banner shows on %s', async (tab) => {

@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { StatusBar } from 'expo-status-bar';
+
 import { ICON_NAMES } from '@/lib/icon-names';
 import { FACILITY } from '@test/harness';
 
@@ -107,6 +109,17 @@ test("the detail's header is in the type's colour", async () => {
   await app.signIn();
   await openAlarm('Apt 104');
   expect(screen.getByTestId('detail-header')).toHaveStyle({ backgroundColor: '#EA580C' });
+});
+
+test.each([
+  ['#000000', 'light'],
+  ['#FFFF00', 'dark'],
+])('over a header of %s the status bar is %s', async (colorHex, style) => {
+  await callSystem.putFacility({ alarmTypes: [{ ...FACILITY.alarmTypes[0], colorHex }] });
+  await callSystem.raise();
+  await app.signIn();
+  await openAlarm('Apt 104');
+  expect(screen.UNSAFE_getAllByType(StatusBar).at(-1).props.style).toBe(style);
 });
 
 test('tapping the photo on the detail opens the larger picture', async () => {

@@ -1,6 +1,6 @@
 import * as alarmText from '@/lib/alarm-text';
 
-import { findRow, shows, useApp } from './support';
+import { findRow, shows, tap, useApp } from './support';
 
 const { server, app } = useApp();
 
@@ -34,4 +34,19 @@ test('as time passes, the ages change and no row renders', async () => {
 
   await (await findRow('Apt 2')).findByText('20m');
   expect(renderedRows()).toEqual([]);
+});
+
+test('a screen that crashes says that alarms may be waiting, and can be reloaded', async () => {
+  await app.signIn();
+  console.error.mockImplementation(() => {});
+  const sentences = jest.spyOn(alarmText, 'alarmSentence').mockImplementation(() => {
+    throw new Error('A fault in a row');
+  });
+  await server.callSystem.raise();
+  await shows('Alarms may be waiting. Reload to see them.');
+  sentences.mockRestore();
+
+  await tap('Reload');
+
+  await shows('Apt 104');
 });

@@ -116,6 +116,17 @@ describe('the question after sign-in', () => {
     expect(app.device.settings.opened).toEqual(['battery']);
   });
 
+  test('does not take the place of an open sheet', async () => {
+    const alarm = await server.callSystem.raise();
+    await app.signIn();
+    await tap('Staff assist');
+
+    await server.callSystem.cancel(alarm.id);
+
+    await screen.findByText('No active alarms in your zones', { includeHiddenElements: true });
+    await shows('Where');
+  });
+
   test('waits until no alarm is calling', async () => {
     const alarm = await server.callSystem.raise();
     await app.signIn();

@@ -79,6 +79,15 @@ test('Test rings as an alarm does', async () => {
   expect(app.device.notifier.history).toMatchObject([{ channel: 'alarms' }]);
 });
 
+test('a tone that does not play puts up a banner', async () => {
+  jest.spyOn(app.device.sounder, 'ring').mockRejectedValue(new Error('No such resource'));
+  await app.signIn();
+
+  await server.callSystem.raise();
+
+  await shows('The alarm tone did not play – restart the phone');
+});
+
 test('a tone that does not play is reported', async () => {
   jest.spyOn(app.device.sounder, 'ring').mockRejectedValue(new Error('No such resource'));
   await openSettings();

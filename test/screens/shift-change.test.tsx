@@ -82,9 +82,10 @@ test.each([
   ['signing out with no link', () => app.loseLink().then(signOut)],
   ['the end of the shift', () => app.pass({ hours: 8 })],
   ['the removal of the account', () => callSystem.deleteUser('jo')],
-])('%s wipes the token, messages, drafts and photos', async (_cause, end) => {
+])('%s wipes the token, alarms, messages, drafts and photos', async (_cause, end) => {
   const dana = await server.signIn('dana');
   await dana.send((await dana.openConversation(['jo'])).id, 'A private word');
+  await callSystem.raise();
   await app.signIn();
   await openTab('Messages');
   await tap(/^Dana Brooks/);
@@ -97,6 +98,7 @@ test.each([
   await shows(SIGN_IN);
   expect(app.device.secrets.items.size).toBe(0);
   expect([...app.device.storage.items.values()].join()).not.toMatch(/private|Jo Reyes/);
+  expect(app.services.stores.alarms.getState().ledger.size).toBe(0);
   expect(Image.clearMemoryCache).toHaveBeenCalled();
 });
 

@@ -4,6 +4,7 @@ import { startServices } from '@/services';
 import { setAppState } from '@test/fakes/fake-app-state';
 import { createFakeDevice } from '@test/fakes/fake-device';
 import { PASSWORD, startRelay, useTestServer } from '@test/harness';
+import { phoneControls } from '@test/harness/phone-controls';
 import { eventually } from '@test/harness/waiting';
 
 /** Gives each test a real server, and a phone that runs its services with no screen mounted. */
@@ -15,6 +16,7 @@ export function usePocket() {
     services: null,
     /** The phone's way to the server. */
     wifi: null,
+    ...phoneControls(server, () => phone),
 
     /** Starts the app, after killing any launch before it. */
     launch() {
@@ -23,23 +25,8 @@ export function usePocket() {
     },
 
     async signIn(username = 'jo') {
-      const { account, stores } = phone.services;
-      await account.signIn(phone.wifi.url, { username, password: PASSWORD });
-      await phone.linkIs('current');
-      await eventually(() => expect(stores.readiness.getState().registration).not.toBe('pending'));
-    },
-
-    linkIs: (status) =>
-      eventually(() => expect(phone.services.stores.link.getState().status).toBe(status)),
-
-    async loseLink() {
-      phone.wifi.cut();
-      await phone.linkIs('lost');
-    },
-
-    async regainLink() {
-      phone.wifi.restore();
-      await phone.linkIs('current');
+      await phone.services.account.signIn(phone.wifi.url, { username, password: PASSWORD });
+      await phone.isReadyForAlarms();
     },
 
     /** Resolves to the alarm once the phone knows of this change to it. */
@@ -54,15 +41,6 @@ export function usePocket() {
     titles: () => [...phone.device.notifier.shown.values()].map((notice) => notice.title),
   };
 
-  /** Moves the server's clock and the phone's. */
-  async function pass({ hours = 0, minutes = 0, seconds = 0 }) {
-    const before = server.now().getTime();
-    const { clock } = phone.services.stores;
-    const { offsetMs } = clock.getState();
-    await server.advance({ hours, minutes, seconds });
-    clock.setState({ offsetMs: offsetMs + server.now().getTime() - before });
-  }
-
   beforeEach(async () => {
     setAppState('background');
     phone.wifi = await startRelay(server.url);
@@ -76,5 +54,5 @@ export function usePocket() {
   });
 
   const raise = (request?) => phone.hears(server.callSystem.raise(request));
-  return { server, phone, pass, raise };
+  return { server, phone, pass: phone.pass, raise };
 }

@@ -1,13 +1,6 @@
 import '@/translations';
 
-import {
-  act,
-  cleanupAsync,
-  configure,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { cleanupAsync, configure, render, screen } from '@testing-library/react-native';
 import { requireContext } from 'expo-router/build/testing-library/context-stubs';
 import { toast } from 'sonner-native';
 
@@ -15,12 +8,13 @@ import { Root } from '@/root';
 import { type Services, startServices } from '@/services';
 import { createFakeDevice } from '@test/fakes/fake-device';
 import { PASSWORD, type Relay, startRelay, useTestServer } from '@test/harness';
+import { phoneControls } from '@test/harness/phone-controls';
 
 import { tap, type } from './queries';
 import { loadStyles } from './styles';
 
 // The limit is only there to end a test that has failed.
-configure({ asyncUtilTimeout: Number(process.env.WAIT ?? 30_000) });
+configure({ asyncUtilTimeout: 30_000 });
 
 const realDateNow = Date.now;
 
@@ -35,6 +29,7 @@ export function useApp() {
     services: null as Services,
     /** The phone's way to the server. */
     wifi: null as Relay,
+    ...phoneControls(server, () => app),
 
     /** Starts the app, after killing any launch before it. */
     async launch() {
@@ -67,23 +62,7 @@ export function useApp() {
     async signIn(username = 'jo') {
       await app.launch();
       await app.submitSignIn({ username });
-      await app.linkIs('current');
-      await waitFor(() =>
-        expect(app.services.stores.readiness.getState().registration).not.toBe('pending'),
-      );
-    },
-
-    linkIs: (status) =>
-      waitFor(() => expect(app.services.stores.link.getState().status).toBe(status)),
-
-    async loseLink() {
-      app.wifi.cut();
-      await app.linkIs('lost');
-    },
-
-    async regainLink() {
-      app.wifi.restore();
-      await app.linkIs('current');
+      await app.isReadyForAlarms();
     },
 
     /** Keeps the phone behind the server, as if every event were still on its way. */
@@ -91,15 +70,6 @@ export function useApp() {
       for (const event of ['alarm:new', 'alarm:update', 'push'] as const) {
         app.services.connection.liveSocket().off(event);
       }
-    },
-
-    /** Lets time pass, on the server and on the phone. */
-    async pass(duration) {
-      const { clock } = app.services.stores;
-      const { offsetMs } = clock.getState();
-      const before = server.now().getTime();
-      await server.advance(duration);
-      act(() => void clock.setState({ offsetMs: offsetMs + server.now().getTime() - before }));
     },
   };
 

@@ -64,3 +64,6 @@ export async function acceptFromList(location: string) {
 
 export const pullToRefresh = () =>
   act(() => screen.getByTestId('alarm-list').props.refreshControl.props.onRefresh());
+
+/** Closes the open sheet the way a screen reader's escape gesture does. */
+export const closeSheet = () => fireEvent(screen.getByRole('heading'), 'accessibilityEscape');
