@@ -22,6 +22,9 @@ export function mend<Schema extends z.ZodObject<Record<string, z.ZodType>>>(
   schema: Schema,
   body: Record<string, unknown>,
 ) {
+  const sound = schema.safeParse(body);
+  if (sound.success) return { fields: sound.data, warnings: [] };
+
   const fields: Record<string, unknown> = {};
   const warnings: Warning[] = [];
   for (const [name, field] of Object.entries(schema.shape)) {

@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 
 import { CompiledQuery } from 'kysely';
 
@@ -25,23 +25,18 @@ import { toPayloads } from '../realtime/announcements';
 
 /** Plain text, because every alarm waits while a query is being built. */
 const INSERT_ALARM = `
-  with held as (select hold_facility() as revision),
-    inserted as (
-      insert into alarms
-      select alarm.* from json_populate_record(null::alarms, $1) as alarm, held
-      where held.revision = $2
-      on conflict (id) do nothing
-      returning announce($3)
-    )
-  select revision, exists (select from inserted) as is_new from held`;
+  insert into alarms
+  select * from json_populate_record(null::alarms, $1) where hold_facility() = $2
+  on conflict (id) do nothing
+  returning announce($3)`;
 
 /** Stores and announces the alarm, unless its id is known or the facility has changed. */
 async function insertAlarm(db: Database, alarm: StoredAlarm, facility: Facility) {
   const payloads = toPayloads([{ kind: 'alarm', alarm: toAlarm(alarm), push: 'raised' }]);
-  const { rows } = await db.executeQuery<{ revision: string; isNew: boolean }>(
+  const { rows } = await db.executeQuery(
     CompiledQuery.raw(INSERT_ALARM, [withColumnNames(alarm), facility.revision, payloads]),
   );
-  return { isNew: rows[0]?.isNew, isFacilityStale: rows[0]?.revision !== facility.revision };
+  return rows.length > 0;
 }
 
 /**
@@ -52,15 +47,17 @@ async function raise({ db, now, facilityCache }: Context, make: (moment: Moment)
   let facility = await facilityCache.lastKnown(db);
   for (;;) {
     const alarm = make({ now: now(), facility });
-    const { isNew, isFacilityStale } = await insertAlarm(db, alarm, facility);
-    if (!isFacilityStale) return { alarm: isNew ? alarm : await findAlarm(db, alarm.id), facility };
+    if (await insertAlarm(db, alarm, facility)) return { alarm, facility };
+
     facility = await facilityCache.current(db);
+    const earlier = await findAlarm(db, alarm.id);
+    if (earlier) return { alarm: earlier, facility };
   }
 }
 
 async function countAlerted(db: Database, alarm: StoredAlarm) {
-  // The announcement is just behind the commit. The phones come before the reply.
-  await setImmediate();
+  // The announcement is a moment behind the commit. Let it reach the phones before counting them.
+  await setTimeout(2);
   const nearby = await db
     .selectFrom('users')
     .select(['id', 'role', 'zoneIds', 'presence'])

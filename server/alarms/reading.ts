@@ -7,7 +7,7 @@ import { anyOf, textArray } from '../db/sql';
 import type { Database, Tables } from '../db/tables';
 
 export const findAlarm = (db: Database, id: string) =>
-  db.selectFrom('alarms').selectAll().where('id', '=', id).executeTakeFirstOrThrow(alarmNotFound);
+  db.selectFrom('alarms').selectAll().where('id', '=', id).executeTakeFirst();
 
 export async function listAlarms(db: Database, caller: Caller) {
   const alarms = await db
@@ -41,7 +41,7 @@ export async function readNotes(db: Database, alarmIds: string[]) {
 
 export async function readDetail(db: Database, caller: Caller, id: string): Promise<AlarmDetail> {
   const alarm = await findAlarm(db, id);
-  if (!isVisibleTo(alarm, caller)) throw alarmNotFound();
+  if (!alarm || !isVisibleTo(alarm, caller)) throw alarmNotFound();
 
   const entries = await db
     .selectFrom('alarmTimeline')
