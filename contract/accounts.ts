@@ -18,7 +18,14 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 export type Presence = User['presence'];
 
-export const loginRequestSchema = z.object({ username: requiredText(LIMITS.name), password });
+export const loginRequestSchema = z.object({
+  username: requiredText(LIMITS.name),
+  password,
+  renews: z
+    .string()
+    .nullish()
+    .describe('The token being replaced. Until the new one registers a device, it ends with that.'),
+});
 export type LoginRequest = z.input<typeof loginRequestSchema>;
 
 export const loginReplySchema = z.object({

@@ -49,7 +49,13 @@ export async function signIn(context: Context, request: LoginRequest): Promise<L
           .returning('id')
           .executeTakeFirstOrThrow(wrongCredentials);
         const tokenHash = sha256(token);
-        await db.insertInto('signIns').values({ userId, tokenHash, expiresAt }).execute();
+        const renewsId = db
+          .selectFrom('signIns')
+          .select('id')
+          .where('userId', '=', userId)
+          .where('tokenHash', '=', sha256(request.renews ?? ''))
+          .where('expiresAt', '>', now());
+        await db.insertInto('signIns').values({ userId, tokenHash, expiresAt, renewsId }).execute();
       },
     }),
   );
@@ -93,6 +99,11 @@ export const registerDevice = (context: Context, caller: Caller, device: DeviceR
     await changeAccounts(transaction, earlier ? [caller.id, earlier.userId] : [caller.id], {
       async write() {
         await holdSignIn(transaction, caller);
+        await db
+          .updateTable('signIns')
+          .set({ renewsId: null })
+          .where('id', '=', signInId)
+          .execute();
         if (earlier) await db.deleteFrom('signIns').where('id', '=', earlier.id).execute();
         await db.deleteFrom('devices').where('signInId', '=', signInId).execute();
         await db

@@ -25,7 +25,13 @@ export interface Tables {
     passwordHash: string | null;
     removedAt: Instant | null;
   };
-  signIns: { id: Generated<string>; tokenHash: Buffer; userId: string; expiresAt: Instant };
+  signIns: {
+    id: Generated<string>;
+    tokenHash: Buffer;
+    userId: string;
+    expiresAt: Instant;
+    renewsId: string | null;
+  };
   failedSignIns: { usernameHash: Buffer; failedAt: Instant };
   devices: { pushToken: string; signInId: string; platform: string; updatedAt: Instant };
   listeners: { id: Generated<number>; checkedAt: Instant };

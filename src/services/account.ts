@@ -21,8 +21,9 @@ export function createAccount({ stores: { session } }: Core) {
 
     /** Starts a new shift for the user who is signed in. Duty, alarms and drafts are kept. */
     async renew(password: string) {
-      const { address, shift } = session.getState();
-      if (address && shift) await startShift(address, { username: shift.username, password });
+      const { address, shift, token } = session.getState();
+      if (!address || !shift) return;
+      await startShift(address, { username: shift.username, password, renews: token });
     },
 
     /** Ends the sign-in on this phone at once. Resolves to whether the server knows of it. */

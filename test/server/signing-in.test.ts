@@ -136,6 +136,23 @@ test('a device registered after the socket connects, even twice, gets each push 
   expect(await heardSoFar(server, jo, 'push')).toHaveLength(1);
 });
 
+test('a renewal whose reply never reached the phone ends with the old shift', async () => {
+  const { token } = await server.signIn('jo', { onDuty: true });
+  await server.advance({ hours: 7, minutes: 55 });
+  await server.request('POST', '/auth/login', {
+    username: 'jo',
+    password: PASSWORD,
+    renews: token,
+  });
+
+  await server.advance({ minutes: 5 });
+
+  const dana = await server.signIn('dana');
+  expect(await dana.users()).toContainEqual(
+    expect.objectContaining({ id: 'jo', presence: 'offline' }),
+  );
+});
+
 describe('renewing a shift', () => {
   let before, after;
   beforeEach(async () => {

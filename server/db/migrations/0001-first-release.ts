@@ -80,8 +80,11 @@ const accounts = sql`
     id uuid primary key default gen_random_uuid(),
     token_hash bytea not null unique,
     user_id text not null references users,
-    expires_at timestamptz not null
+    expires_at timestamptz not null,
+    -- Set until a phone shows that it got this renewal, so a lost reply leaves nobody signed in.
+    renews_id uuid references sign_ins on delete cascade
   );
+  create index on sign_ins (renews_id);
   create index on sign_ins (user_id);
   create index on sign_ins (expires_at);
 
