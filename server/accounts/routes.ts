@@ -1,3 +1,4 @@
+import type { FastifyReply } from 'fastify';
 import {
   deviceRequestSchema,
   dutyRequestSchema,
@@ -30,7 +31,8 @@ export function loginRoute(app: App, context: Context) {
 }
 
 export function accountRoutes(app: App, context: Context) {
-  const readDirectory = batched(() => listUsers(context));
+  // After an outage every phone asks at once, so they share the query and its encoding.
+  const readDirectory = batched(async () => Buffer.from(JSON.stringify(await listUsers(context))));
 
   app.delete(
     '/auth/session',
@@ -71,7 +73,8 @@ export function accountRoutes(app: App, context: Context) {
   app.get(
     '/users',
     { schema: { summary: 'The directory', response: { 200: userSchema.array() } } },
-    () => readDirectory(),
+    async (_request, reply: FastifyReply) =>
+      reply.type('application/json').send(await readDirectory()),
   );
 }
 

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { callSystemAt } from './call-system';
 import { CALL_SYSTEM_KEY } from './facility';
+import { scripts } from '../../package.json';
 
 type Settings = Record<string, string | undefined>;
 
@@ -12,7 +13,7 @@ export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 /** Runs a server as `npm run server` does, on the real clock. */
 export function spawnServer(
   settings: Settings,
-  nodeArguments = ['--import', 'tsx', 'server/main.ts'],
+  nodeArguments = scripts.server.replace('exec node ', '').split(' '),
 ) {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: path.join(__dirname, '../..'),
