@@ -2,6 +2,7 @@
 import { getCalendars } from 'expo-localization';
 
 import { setAppState } from './fake-app-state';
+import { setTextScale } from './fake-display';
 
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./fake-network').netInfo);
 
@@ -44,5 +45,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 beforeEach(() => {
   setAppState('active');
+  setTextScale(1);
   getCalendars.mockReturnValue([{ uses24hourClock: false }]);
 });

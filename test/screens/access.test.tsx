@@ -1,6 +1,8 @@
 import { notificationAsync } from 'expo-haptics';
-import { Dimensions, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
+import { setTextScale } from '@test/fakes/fake-display';
 
 import { acceptFromList, openAlarm, screen, shows, tap, useApp, waitFor } from './support';
 
@@ -10,6 +12,10 @@ jest.mock('react-native-reanimated/lib/module/hook/useReducedMotion');
 const { server, app } = useApp();
 
 const styleOf = (element) => StyleSheet.flatten(element.props.style);
+
+const hasSomethingBeside = (element) =>
+  element.props.testID !== 'alarm-row' &&
+  (styleOf(element)?.flexDirection === 'row' || hasSomethingBeside(element.parent));
 
 const controlsUnder48Points = () =>
   screen
@@ -31,14 +37,21 @@ test('every control on the way from the list to Defer is at least 48 points tall
 });
 
 test('at 200% text, a capped title does not keep a line height that would go on growing', async () => {
-  const window = jest
-    .spyOn(Dimensions, 'get')
-    .mockReturnValue({ width: 320, height: 640, scale: 2, fontScale: 2 });
+  setTextScale(2);
   await app.signIn();
   const { fontSize, lineHeight } = styleOf(screen.getByRole('heading', { name: 'Alarms' }));
-  window.mockRestore();
 
   expect({ fontSize, lineHeight }).toEqual({ fontSize: 26, lineHeight: undefined });
+});
+
+test.each([
+  ["a row's location stands beside its picture", 1, true],
+  ['at 200% text it has the whole width of the row', 2, false],
+])('%s', async (_name, scale, isBeside) => {
+  setTextScale(scale);
+  await server.callSystem.raise();
+  await app.signIn();
+  expect(hasSomethingBeside(await screen.findByText('Apt 104'))).toBe(isBeside);
 });
 
 test.each([

@@ -8,6 +8,7 @@ import { AlarmPicture } from '@/components/alarms/alarm-picture';
 import { AssistBell } from '@/components/alarms/assist-bell';
 import { BackButton } from '@/components/shell/back-button';
 import { BAR_TEXT_SCALE, Text } from '@/components/ui/text';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useMe } from '@/hooks/use-shift';
 import { usePalette, useTypeColors } from '@/hooks/use-theme';
 import { callerText, placeText } from '@/lib/alarm-text';
@@ -52,13 +53,14 @@ export function DetailHeader({ alarm }: { alarm: Alarm }) {
   const { t } = useTranslation();
   const { fill, onFill, outline } = useTypeColors(alarm.typeColorHex);
   const caller = callerText(alarm, useMe().id);
+  const hasLargeText = useHasLargeText();
   const ink = { color: onFill };
   const picture = <AlarmPicture alarm={alarm} size="detail" frameColor={onFill} />;
 
   return (
     <View
       testID="detail-header"
-      className="flex-row items-start gap-4 border-b px-4 pb-5 pt-2"
+      className={`items-start gap-4 border-b px-4 pb-5 pt-2 ${hasLargeText ? '' : 'flex-row'}`}
       style={{ backgroundColor: fill, borderColor: outline }}
     >
       {alarm.imageUrl ? (
@@ -73,7 +75,9 @@ export function DetailHeader({ alarm }: { alarm: Alarm }) {
       ) : (
         picture
       )}
-      <View className="min-h-[104px] flex-1 justify-center gap-0.5">
+      <View
+        className={`gap-0.5 ${hasLargeText ? 'w-full' : 'min-h-[104px] flex-1 justify-center'}`}
+      >
         <Text className="font-semibold" style={ink}>
           {alarm.typeName}
         </Text>

@@ -8,51 +8,14 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/use-shift';
 import { useTypeColors } from '@/hooks/use-theme';
-import { alarmSentence, callerText, messageText, placeText } from '@/lib/alarm-text';
-import { ageText } from '@/lib/duration-text';
+import { alarmSentence } from '@/lib/alarm-text';
 import { routes } from '@/lib/routes';
 import { dateTimeText } from '@/lib/time-text';
 import type { Alarm } from '@contract/alarms';
 
-import { AlarmPicture } from './alarm-picture';
-import { EncounterTime, RunningTime } from './running-time';
+import { RowFacts } from './row-facts';
 import { StatusChip } from './status-chip';
 import { useRowAction } from './use-row-action';
-
-function Facts({ alarm }: { alarm: Alarm }) {
-  const { t } = useTranslation();
-  const me = useMe();
-  const caller = callerText(alarm, me.id);
-
-  return (
-    <View className="flex-1">
-      <View className="flex-row items-start justify-between gap-2">
-        <Text className="shrink font-semibold text-sm">
-          {alarm.typeName}
-          <Text className="font-semibold text-sm text-muted">
-            {`\u00A0·\u00A0${t('alarms.shortPriority', { priority: alarm.priority })}`}
-          </Text>
-        </Text>
-        {alarm.acceptedBy === me.id && alarm.clearedAt ? (
-          <EncounterTime since={alarm.clearedAt} />
-        ) : (
-          <RunningTime
-            since={alarm.raisedAt}
-            toText={ageText}
-            className={alarm.status === 'escalated' ? 'text-danger-ink' : ''}
-          />
-        )}
-      </View>
-      <Text className="font-bold text-xl">{placeText(alarm)}</Text>
-      {caller ? (
-        <Text className="text-muted" numberOfLines={2}>
-          {caller}
-        </Text>
-      ) : null}
-      {alarm.message ? <Text numberOfLines={3}>{messageText(alarm)}</Text> : null}
-    </View>
-  );
-}
 
 interface Props {
   alarm: Alarm;
@@ -84,10 +47,7 @@ export const AlarmRow = memo(function AlarmRow({ alarm, hasJustMoved }: Props) {
       className="mb-2.5 active:opacity-80"
     >
       <Card className="gap-2.5 py-3 pl-5 pr-3">
-        <View className="flex-row gap-3.5">
-          <AlarmPicture alarm={alarm} size="row" />
-          <Facts alarm={alarm} />
-        </View>
+        <RowFacts alarm={alarm} />
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           {action ? (
             <View className="max-w-full grow-[99] items-start gap-1">{status}</View>

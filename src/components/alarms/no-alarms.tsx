@@ -14,7 +14,7 @@ export function NoAlarms() {
   const hasZones = useZoneNames(useMe().zoneIds).length > 0;
   const unknown = { tone: 'warning', title: t('alarms.unknown.title') } as const;
 
-  if (status === 'connecting') return <Loading />;
+  if (status === 'connecting') return <Loading caption={t('alarms.checking')} />;
   if (status === 'lost') {
     return <Placeholder {...unknown} icon={WifiOff} body={t('alarms.unknown.body')} />;
   }

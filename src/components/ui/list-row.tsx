@@ -29,10 +29,12 @@ export function ListRow(props: Props) {
         <Icon as={icon} />
       </View>
       <View className="flex-1">
-        <Text className="font-medium">{title}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text className="shrink font-medium">{title}</Text>
+          {value ? <Text className="shrink text-sm text-muted">{value}</Text> : null}
+        </View>
         {subtitle ? <Text className="text-sm text-muted">{subtitle}</Text> : null}
       </View>
-      {value ? <Text className="text-sm text-muted">{value}</Text> : null}
       {trailing}
     </>
   );

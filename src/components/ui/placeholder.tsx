@@ -35,11 +35,12 @@ export const Placeholder = ({ icon, title, body, tone = 'neutral', action }: Pro
   </View>
 );
 
-export function Loading() {
+export function Loading({ caption }: { caption?: string }) {
   const { t } = useTranslation();
   return (
-    <View className="items-center py-16">
+    <View className="items-center gap-3 py-16">
       <ActivityIndicator size="large" color={usePalette().muted} aria-label={t('common.loading')} />
+      {caption ? <Text className="text-center text-muted">{caption}</Text> : null}
     </View>
   );
 }

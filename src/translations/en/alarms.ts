@@ -2,6 +2,7 @@ export const alarms = {
   onDuty: 'On duty',
   offDuty: 'Off duty',
   offDutyNotice: 'Off duty: staff assist will not ring you',
+  checking: 'Checking for alarms…',
   empty: {
     title: 'No active alarms in your zones',
     body: 'A new call will show here at once.',
