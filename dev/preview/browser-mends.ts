@@ -13,6 +13,17 @@ for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
   });
 }
 
+// To show a focused field, a browser scrolls even a clipped view, which shifts a rising sheet.
+addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);
+
 type Listener = Parameters<typeof Appearance.addChangeListener>[0];
 
 const systemIsDark = matchMedia('(prefers-color-scheme: dark)');
