@@ -6,7 +6,7 @@ import type { LoginRequest } from '@contract/accounts';
 import type { Core } from './core';
 import { every } from './while-signed-in';
 
-export function createAccount({ stores: { session } }: Core) {
+export function createAccount({ stores: { session } }: Core, registerPhone: () => Promise<void>) {
   async function startShift(address: string, request: LoginRequest) {
     const { token, user, expiresAt } = await logIn(address, request);
     session.getState().begin(token, { user, username: request.username, expiresAt });
@@ -24,6 +24,8 @@ export function createAccount({ stores: { session } }: Core) {
       const { address, shift, token } = session.getState();
       if (!address || !shift) return;
       await startShift(address, { username: shift.username, password, renews: token });
+      // Until the new token has registered the phone, the server would end it with the old shift.
+      await registerPhone();
     },
 
     /** Ends the sign-in on this phone at once. Resolves to whether the server knows of it. */

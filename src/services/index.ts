@@ -32,7 +32,7 @@ export function startServices(device: Device) {
 
   return {
     ...core,
-    account: createAccount(core),
+    account: createAccount(core, ringing.registerPhone),
     alarmActions: createAlarmActions(core),
     chat,
     outbox,

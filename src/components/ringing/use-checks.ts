@@ -51,7 +51,7 @@ export function useChecks(): Check[] {
       name: 'registration',
       icon: Smartphone,
       health: phone.registration,
-      fix: ringing.retryRegistration,
+      fix: ringing.registerPhone,
       isRemote: true,
     },
     {

@@ -56,6 +56,6 @@ export function createRinging(core: Core) {
     testSound: () => ringing.setState({ testStartedAt: clock.getState().now() }),
     allowNotifications: phoneSettings.allowNotifications,
     restartStandby: standby.restart,
-    retryRegistration: registration.retry,
+    registerPhone: registration.registerNow,
   };
 }

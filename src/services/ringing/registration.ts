@@ -27,7 +27,7 @@ export function createRegistration({ api, connection, stores, refresh, device: {
     }
   }
 
-  const retry = catchUpOnConnect(connection, (signal) => [register(signal)]);
+  const registerNow = catchUpOnConnect(connection, (signal) => [register(signal)]);
   connection.onSocket((socket) => socket.on('push', push.deliver));
 
   const run = (): Stop =>
@@ -40,5 +40,5 @@ export function createRegistration({ api, connection, stores, refresh, device: {
       () => attempt(push.unregister()),
     );
 
-  return { run, retry };
+  return { run, registerNow };
 }
