@@ -19,6 +19,7 @@ import {
 import { Label } from '@/components/ui/label';
 import { Notice } from '@/components/ui/notice';
 import { Loading } from '@/components/ui/placeholder';
+import { SplitLine } from '@/components/ui/split-line';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/use-shift';
 import { useFacility } from '@/hooks/use-stores';
@@ -60,12 +61,9 @@ function Steps({ detail }: { detail: AlarmDetail }) {
             {index < steps.length - 1 && <View className="w-0.5 flex-1 bg-line" />}
           </View>
           <View className="flex-1 pb-4 pt-[3px]">
-            <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            <SplitLine aside={exactTimeText(at)}>
               <Text className="shrink font-semibold">{title}</Text>
-              <Text tabular className="text-sm text-muted">
-                {exactTimeText(at)}
-              </Text>
-            </View>
+            </SplitLine>
             {body ? <Text className="text-sm text-muted">{body}</Text> : null}
           </View>
         </View>

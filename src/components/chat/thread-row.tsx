@@ -6,6 +6,7 @@ import { CountBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { CircleAlert } from '@/components/ui/icons';
 import { BAR_TEXT_SCALE, Text } from '@/components/ui/text';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useNow } from '@/hooks/use-now';
 import { useMe } from '@/hooks/use-shift';
 import { routes } from '@/lib/routes';
@@ -19,6 +20,7 @@ import { useCompanions } from './use-companions';
 export function ThreadRow({ thread, last }: { thread: Thread; last: ChatMessage }) {
   const { t } = useTranslation();
   const me = useMe();
+  const hasLargeText = useHasLargeText();
   const companions = useCompanions(thread);
   const time = useNow((now) => capitalised(dayTimeText(last.sentAt, now)));
   const unread = thread.unreadIds.length;
@@ -48,11 +50,11 @@ export function ThreadRow({ thread, last }: { thread: Thread; last: ChatMessage 
     >
       <ThreadAvatar companions={companions} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text className="flex-1 font-semibold" numberOfLines={1}>
+        <View className={hasLargeText ? '' : 'flex-row items-center justify-between gap-2'}>
+          <Text className="shrink font-semibold" numberOfLines={1}>
             {companions.title}
           </Text>
-          <Text className="text-xs text-muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          <Text className="shrink-0 text-xs text-muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {time}
           </Text>
         </View>

@@ -38,7 +38,9 @@ export function Choice({ role, label, isChosen, onPress }: Props) {
       className={choice({ isChosen })}
     >
       {isChosen && <Icon as={Check} size={16} color="on-primary" strokeWidth={3} />}
-      <Text className={`shrink font-medium ${isChosen ? 'text-on-primary' : 'text-ink'}`}>
+      <Text
+        className={`shrink text-center font-medium ${isChosen ? 'text-on-primary' : 'text-ink'}`}
+      >
         {label}
       </Text>
     </Pressable>

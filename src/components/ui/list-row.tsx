@@ -1,9 +1,12 @@
 import { Children, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+
 import { Card } from './card';
 import { type Glyph, Icon } from './icon';
 import { SectionHeading } from './label';
+import { SplitLine } from './split-line';
 import { Text } from './text';
 
 interface Props {
@@ -22,17 +25,19 @@ const ROW = 'min-h-14 flex-row items-center gap-3 px-3.5 py-2';
 
 export function ListRow(props: Props) {
   const { icon, title, subtitle, value, trailing, onPress, role = 'button', isChecked } = props;
+  const hasRoomForIcon = !useHasLargeText();
 
   const content = (
     <>
-      <View className="h-9 w-9 items-center justify-center rounded-xl bg-background">
-        <Icon as={icon} />
-      </View>
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text className="shrink font-medium">{title}</Text>
-          {value ? <Text className="shrink text-sm text-muted">{value}</Text> : null}
+      {hasRoomForIcon && (
+        <View className="h-9 w-9 items-center justify-center rounded-xl bg-background">
+          <Icon as={icon} />
         </View>
+      )}
+      <View className="flex-1">
+        <SplitLine aside={value}>
+          <Text className="shrink font-medium">{title}</Text>
+        </SplitLine>
         {subtitle ? <Text className="text-sm text-muted">{subtitle}</Text> : null}
       </View>
       {trailing}
