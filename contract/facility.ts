@@ -14,7 +14,6 @@ export const presetNoteSchema = z.object({
   label: z.string(),
   activityCode: z.string(),
 });
-export type PresetNote = z.infer<typeof presetNoteSchema>;
 
 export const configSchema = z.object({
   facilityName: z.string(),
@@ -28,4 +27,3 @@ export const configSchema = z.object({
 export type Config = z.infer<typeof configSchema>;
 
 export const versionReplySchema = z.object({ version: z.string().describe('Semver') });
-export type VersionReply = z.infer<typeof versionReplySchema>;

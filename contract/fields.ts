@@ -21,7 +21,7 @@ const within = (base: z.ZodString, max: number) =>
     .refine((value) => !UNSTORABLE_CHARACTER.test(value), 'has a character that is not text');
 
 /** Typed text, without its outer spaces. It may be empty. */
-export const text = (max: number) => within(z.string().trim(), max);
+const text = (max: number) => within(z.string().trim(), max);
 
 export const requiredText = (max: number) => within(z.string().trim().min(1, 'is required'), max);
 

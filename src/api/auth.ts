@@ -6,7 +6,7 @@ import { versionReplySchema } from '@contract/facility';
 import { asUser, type Credentials, send } from './client';
 import { RequestError } from './request-error';
 
-export const OLDEST_SERVER_VERSION = '1.0.0';
+const OLDEST_SERVER_VERSION = '1.0.0';
 
 /** The version of the server at an address, provided that this app can work with it. */
 export async function getSupportedVersion(address: string) {

@@ -13,7 +13,6 @@ const hookFor = <State>(pick: (stores: Stores) => StoreApi<State>) =>
 
 export const useAlarms = hookFor((stores) => stores.alarms);
 export const useChat = hookFor((stores) => stores.chat);
-export const useClock = hookFor((stores) => stores.clock);
 export const useDestination = hookFor((stores) => stores.destination);
 export const useDirectory = hookFor((stores) => stores.directory);
 export const useDrafts = hookFor((stores) => stores.drafts);
