@@ -22,7 +22,6 @@ export async function createScratchDatabase(purpose = 'test') {
   await runSql(postgresUrl('postgres'), `create database ${name}`);
   return {
     url,
-    empty: () => runSql(url, 'drop schema public cascade; create schema public'),
     drop: () => runSql(postgresUrl('postgres'), `drop database ${name} with (force)`),
   };
 }

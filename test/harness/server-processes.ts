@@ -15,7 +15,7 @@ export function useServerProcesses() {
     },
   };
 
-  beforeAll(async () => {
+  beforeEach(async () => {
     database = await createScratchDatabase();
     processes.databaseUrl = database.url;
   });
@@ -23,10 +23,8 @@ export function useServerProcesses() {
   afterEach(async () => {
     await Promise.all(running.map((server) => server.kill()));
     running = [];
-    await database.empty();
+    await database.drop();
   });
-
-  afterAll(() => database.drop());
 
   return processes;
 }
