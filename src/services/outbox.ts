@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { takeTurns } from '@/lib/take-turns';
 import { findThread } from '@/stores/chat-store';
 import type { UnsentMessage } from '@/stores/chat-threads';
 import type { User } from '@contract/accounts';
@@ -16,7 +17,7 @@ export function createOutbox(core: Core) {
   const { chat, clock } = core.stores;
   const timeouts = new Map<string, ReturnType<typeof setTimeout>>();
   /** Messages leave one at a time, so that the server stamps them in the order written. */
-  let queue = Promise.resolve();
+  const inTurn = takeTurns();
 
   const stillSending = () =>
     chat
@@ -58,7 +59,7 @@ export function createOutbox(core: Core) {
 
   function enqueue(message: UnsentMessage) {
     // If the link breaks meanwhile, the next connect tries again or the timeout turns it red.
-    queue = queue.then(() => deliver(message)).catch(() => undefined);
+    inTurn(() => deliver(message)).catch(() => undefined);
   }
 
   function startSending(message: UnsentMessage) {

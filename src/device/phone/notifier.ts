@@ -7,8 +7,9 @@ import notifee, {
   TriggerType,
 } from 'react-native-notify-kit';
 
+import { takeTurns } from '@/lib/take-turns';
+
 import type { Notifier, Press } from '../notifier';
-import { takeTurns } from './in-turn';
 import { androidChannel, channelId, HUSH_ACTION, toNotification } from './notification-payload';
 
 function onPress(handler: (press: Press) => void) {

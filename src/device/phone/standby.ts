@@ -4,8 +4,9 @@ import { Linking } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import notifee from 'react-native-notify-kit';
 
+import { takeTurns } from '@/lib/take-turns';
+
 import type { Standby } from '../standby';
-import { takeTurns } from './in-turn';
 import { APP_COLOR, SMALL_ICON } from './notification-payload';
 
 const NAME = 'standby';
