@@ -7,13 +7,16 @@ import { createSavedStore } from './saved-on-phone';
 const TOKEN_KEY = 'token';
 
 /** How long before the end of a shift the app says so. */
-export const SHIFT_WARNING_MS = 15 * 60 * 1000;
+const SHIFT_WARNING_MS = 15 * 60 * 1000;
 
 export interface Shift {
   user: User;
   username: string;
   expiresAt: string;
 }
+
+export const isEndingSoon = ({ expiresAt }: Shift, now: number) =>
+  Date.parse(expiresAt) - now <= SHIFT_WARNING_MS;
 
 /** `signOut` is this phone's own. `server` is an expiry, or a sign-out made elsewhere. */
 export type EndedBy = 'signOut' | 'server';

@@ -7,13 +7,13 @@ import { useOpenSheet } from '@/components/ui/sheet-context';
 import { useNow } from '@/hooks/use-now';
 import { useShift } from '@/hooks/use-shift';
 import { timeText } from '@/lib/time-text';
-import { SHIFT_WARNING_MS } from '@/stores/session-store';
+import { isEndingSoon } from '@/stores/session-store';
 
 export function ShiftBanner() {
   const { t } = useTranslation();
-  const { expiresAt } = useShift();
+  const shift = useShift();
   const openSheet = useOpenSheet();
-  const isEnding = useNow((now) => Date.parse(expiresAt) - now <= SHIFT_WARNING_MS);
+  const isEnding = useNow((now) => isEndingSoon(shift, now));
   if (!isEnding) return null;
 
   return (
@@ -22,7 +22,7 @@ export function ShiftBanner() {
       icon={Clock}
       action={{ label: t('banners.renew'), onPress: () => openSheet(<RenewalSheet />) }}
     >
-      {t('banners.shiftEnding', { time: timeText(expiresAt) })}
+      {t('banners.shiftEnding', { time: timeText(shift.expiresAt) })}
     </Banner>
   );
 }

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { Notice } from '@/device/notifier';
 import { placeText } from '@/lib/alarm-text';
 import type { Thread } from '@/stores/chat-threads';
-import { type Shift, SHIFT_WARNING_MS } from '@/stores/session-store';
+import { isEndingSoon, type Shift } from '@/stores/session-store';
 import { isHeldBy } from '@contract/alarm-rules';
 import type { Alarm } from '@contract/alarms';
 
@@ -38,9 +38,9 @@ export function forLostLink(lostForMs: number): DueNotice[] {
 export const forCallSystem = (isOnline: boolean): DueNotice[] =>
   isOnline ? [] : [{ notice: fixedNotice('callSystemSilent'), occasion: 'once' }];
 
-export function forShiftEnding({ expiresAt }: Shift, now: number): DueNotice[] {
-  if (Date.parse(expiresAt) - now > SHIFT_WARNING_MS) return [];
-  return [{ notice: fixedNotice('shiftEnding'), occasion: expiresAt }];
+export function forShiftEnding(shift: Shift, now: number): DueNotice[] {
+  if (!isEndingSoon(shift, now)) return [];
+  return [{ notice: fixedNotice('shiftEnding'), occasion: shift.expiresAt }];
 }
 
 export function forForgottenComplete(alarm: Alarm, userId: string, now: number): DueNotice[] {
