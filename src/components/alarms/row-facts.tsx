@@ -6,6 +6,7 @@ import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useMe } from '@/hooks/use-shift';
 import { callerText, messageText, placeText } from '@/lib/alarm-text';
 import { ageText } from '@/lib/duration-text';
+import { isHeldBy } from '@contract/alarm-rules';
 import type { Alarm } from '@contract/alarms';
 
 import { AlarmPicture } from './alarm-picture';
@@ -13,8 +14,7 @@ import { EncounterTime, RunningTime } from './running-time';
 
 function RowTime({ alarm }: { alarm: Alarm }) {
   const me = useMe();
-  if (alarm.acceptedBy === me.id && alarm.clearedAt)
-    return <EncounterTime since={alarm.clearedAt} />;
+  if (isHeldBy(alarm, me.id) && alarm.clearedAt) return <EncounterTime since={alarm.clearedAt} />;
   return (
     <RunningTime
       since={alarm.raisedAt}
